@@ -1,0 +1,51 @@
+export const METERS_PER_MILE = 1609.344;
+export const TILE_SIZE = 256;
+
+const MILES_PER_DEGREE_OF_LATITUDE = 69.09;
+const FIT_MARGIN = 1.1;
+const NO_INSETS = { top: 0, bottom: 0 };
+
+/**
+ * @typedef {object} MapRegion A centre and a span in degrees, as react-native-maps takes them.
+ * @property {number} latitude
+ * @property {number} longitude
+ * @property {number} latitudeDelta
+ * @property {number} longitudeDelta
+ */
+
+/**
+ * The region that centres `area` in the part of the map that `insets` leave uncovered.
+ *
+ * @param {import('./interfaces').MapArea} area
+ * @param {{ width: number, height: number }} size The map's size in points.
+ * @returns {MapRegion}
+ */
+export function getFittedRegion(area, size, insets = NO_INSETS) {
+  const uncoveredHeight = Math.max(size.height - insets.top - insets.bottom, size.height / 3);
+  const diameterDegrees = (2 * area.radiusMiles) / MILES_PER_DEGREE_OF_LATITUDE;
+  const degreesPerPoint = (FIT_MARGIN * diameterDegrees) / Math.min(size.width, uncoveredHeight);
+
+  return {
+    latitude: area.latitude + (degreesPerPoint * (insets.top - insets.bottom)) / 2,
+    longitude: area.longitude,
+    latitudeDelta: degreesPerPoint * size.height,
+    longitudeDelta: (degreesPerPoint * size.width) / Math.cos((area.latitude * Math.PI) / 180),
+  };
+}
+
+/**
+ * @param {MapRegion} region
+ * @param {number} width The map's width in points.
+ * @returns {import('./interfaces').MapViewport}
+ */
+export function getViewport({ latitude, longitude, latitudeDelta, longitudeDelta }, width) {
+  return {
+    bounds: {
+      north: Math.min(latitude + latitudeDelta / 2, 90),
+      south: Math.max(latitude - latitudeDelta / 2, -90),
+      east: Math.min(longitude + longitudeDelta / 2, 180),
+      west: Math.max(longitude - longitudeDelta / 2, -180),
+    },
+    zoom: Math.log2((360 * width) / (TILE_SIZE * longitudeDelta)),
+  };
+}
