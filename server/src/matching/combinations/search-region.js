@@ -1,0 +1,83 @@
+/**
+ * Divide and conquer, as for the closest pair of points. A set lies in one half of a region or
+ * crosses the dividing plane, and then it lies within the worst spread kept of that plane. Tight
+ * sets are found first, in small regions, and their spread bounds the rest of the search.
+ */
+import partition from 'lodash-es/partition.js';
+import { extendSet, SMALL_POOL_SIZE } from './extend-set.js';
+import { EMPTY_SET } from './ranking.js';
+import { getDividingPlane, splitByDay } from './sites.js';
+import { filterViableSites } from './viable-sites.js';
+
+/** About 6 mm on the ground. Absorbs rounding when coordinates are compared with a chord. */
+const CHORD_EPSILON = 1e-9;
+
+/** A region is searched anew after a reduction only when every part is at most this share of it. */
+const MAX_REDUCED_SHARE = 0.75;
+
+/** A split by day is used when its two periods together are at most this share of the region. */
+const MAX_SPLIT_SHARE = 1.25;
+
+/** The strip around the dividing plane must be at most half the region for a split to help. */
+function isSplittable(extent, ranking) {
+  return extent > 4 * (ranking.maxSpread + CHORD_EPSILON);
+}
+
+/** The sites of two periods that hold every set between them, or null if that saves too little. */
+function splitIntoPeriods(sites, target) {
+  const periods = splitByDay(sites)?.map((period) => filterViableSites(period, target, Infinity));
+  const isWorthwhile =
+    periods && periods[0].length + periods[1].length <= sites.length * MAX_SPLIT_SHARE;
+  return isWorthwhile ? periods : null;
+}
+
+/**
+ * Smaller regions that hold every set of this one, by the full subset-sum table and by period. This
+ * costs more than a whole search with plenty of solutions, so it runs only when they are scarce.
+ */
+function reduceRegion(sites, target) {
+  const viableSites = filterViableSites(sites, target, Infinity);
+  const periods = splitIntoPeriods(viableSites, target);
+  return periods ? periods.flatMap((period) => reduceRegion(period, target)) : [viableSites];
+}
+
+function searchAcrossPlane(ranking, sites, target, { axis, extent, midpoint }) {
+  const maxOffset = ranking.maxSpread + CHORD_EPSILON;
+  const strip = sites.filter((site) => Math.abs(site[axis] - midpoint) <= maxOffset);
+  if (isSplittable(extent, ranking)) searchRegion(ranking, strip, target);
+  else extendSet(ranking, EMPTY_SET, strip, target);
+}
+
+function searchHalves(ranking, sites, target, plane) {
+  // The half with the lowest index is searched first, because it wins ties.
+  const isBelow = (site) => site[plane.axis] < plane.midpoint;
+  const isFirstSiteBelow = isBelow(sites[0]);
+  const [firstHalf, secondHalf] = partition(sites, (site) => isBelow(site) === isFirstSiteBelow);
+  searchRegion(ranking, firstHalf, target);
+
+  const regions = ranking.isFull ? [sites] : reduceRegion(sites, target);
+  if (regions.every((region) => region.length <= sites.length * MAX_REDUCED_SHARE)) {
+    for (const region of regions) searchRegion(ranking, region, target);
+  } else {
+    searchRegion(ranking, secondHalf, target);
+    searchAcrossPlane(ranking, sites, target, plane);
+  }
+}
+
+/**
+ * Offers `ranking` every set of `regionSites` that meets `target` and could enter.
+ *
+ * @param {import('./ranking.js').Ranking} ranking
+ * @param {import('./sites.js').Site[]} regionSites In ascending order of index.
+ * @param {import('./viable-sites.js').Target} target
+ */
+export function searchRegion(ranking, regionSites, target) {
+  const sites = filterViableSites(ranking.filterContenders(regionSites), target);
+  const plane = sites.length > SMALL_POOL_SIZE ? getDividingPlane(sites) : null;
+  // Until the ranking is full there is no bound, and splitting is the fastest way to get one.
+  if (plane?.extent > CHORD_EPSILON && (!ranking.isFull || isSplittable(plane.extent, ranking))) {
+    searchHalves(ranking, sites, target, plane);
+  } else {
+    extendSet(ranking, EMPTY_SET, sites, target);
+  }
+}

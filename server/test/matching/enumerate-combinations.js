@@ -1,0 +1,64 @@
+import { createSites, getChordLength } from '../../src/matching/combinations/sites.js';
+
+const MAX_COMBINATIONS = 10;
+
+function shareADay(facilities) {
+  return facilities.every(({ availableFrom }) =>
+    facilities.every(({ availableUntil }) => !availableUntil || availableFrom <= availableUntil),
+  );
+}
+
+function compareCombinations(first, second) {
+  if (first.spread !== second.spread) return first.spread - second.spread;
+  const position = first.indexes.findLastIndex((index, at) => index !== second.indexes[at]);
+  return first.indexes[position] - second.indexes[position];
+}
+
+function enumerateSets(facilities, siteCount, { min, max }) {
+  const sites = createSites(facilities);
+  const indexes = [];
+  let best = [];
+
+  function getSpread() {
+    let spread = 0;
+    for (let from = 1; from < siteCount; from += 1) {
+      for (let to = 0; to < from; to += 1) {
+        spread = Math.max(spread, getChordLength(sites[indexes[from]], sites[indexes[to]]));
+      }
+    }
+    return spread;
+  }
+
+  function keepIfBetter() {
+    const combination = { indexes, spread: getSpread() };
+    const isFull = best.length === MAX_COMBINATIONS;
+    if (isFull && compareCombinations(combination, best.at(-1)) > 0) return;
+    if (!shareADay(indexes.map((index) => facilities[index]))) return;
+    best = [...best, { ...combination, indexes: [...indexes] }]
+      .sort(compareCombinations)
+      .slice(0, MAX_COMBINATIONS);
+  }
+
+  function visitSets(startIndex, total) {
+    if (indexes.length === siteCount) {
+      if (total >= min && total <= max) keepIfBetter();
+      return;
+    }
+    for (let index = startIndex; index < sites.length; index += 1) {
+      indexes.push(index);
+      visitSets(index + 1, total + sites[index].capacity);
+      indexes.pop();
+    }
+  }
+
+  visitSets(0, 0);
+  return best.map((combination) => combination.indexes.map((index) => facilities[index]));
+}
+
+/** The reference for `findCombinations`: visits every set of 2, 3 and 4 sites, with no pruning. */
+export function enumerateCombinations(candidates, capacityRange) {
+  const facilities = candidates.filter(({ capacityHead }) => capacityHead < capacityRange.min);
+  return [2, 3, 4]
+    .flatMap((siteCount) => enumerateSets(facilities, siteCount, capacityRange))
+    .slice(0, MAX_COMBINATIONS);
+}
