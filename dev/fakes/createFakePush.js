@@ -1,9 +1,7 @@
 /**
  * A `Push` that keeps its notifications in `shownMessages`. `tapMessage` acts as the member's tap.
- *
- * @param {{ onShow?: (message: import('../../src/services/interfaces').PushMessage) => void }} [options]
  */
-export function createFakePush({ onShow } = {}) {
+export function createFakePush() {
   const listeners = new Set();
   const shownMessages = [];
 
@@ -12,7 +10,6 @@ export function createFakePush({ onShow } = {}) {
     register: async () => 'fake-push-token',
     showMessage: async (message) => {
       shownMessages.push(message);
-      onShow?.(message);
     },
     onMessage: (listener) => {
       listeners.add(listener);

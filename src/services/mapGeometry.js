@@ -1,8 +1,9 @@
 export const METERS_PER_MILE = 1609.344;
-export const TILE_SIZE = 256;
 
+const TILE_SIZE = 256;
 const MILES_PER_DEGREE_OF_LATITUDE = 69.09;
 const FIT_MARGIN = 1.1;
+const OUTLINE_SEGMENT_COUNT = 60;
 const NO_INSETS = { top: 0, bottom: 0 };
 
 /**
@@ -12,6 +13,28 @@ const NO_INSETS = { top: 0, bottom: 0 };
  * @property {number} latitudeDelta
  * @property {number} longitudeDelta
  */
+
+/** The length of a degree of longitude at `latitude`, relative to a degree of latitude. */
+function getLongitudeScale(latitude) {
+  return Math.cos((latitude * Math.PI) / 180);
+}
+
+/**
+ * A closed ring of points on the edge of `area`.
+ *
+ * @param {import('./interfaces').MapArea} area
+ */
+export function getOutline({ latitude, longitude, radiusMiles }) {
+  const radiusDegrees = radiusMiles / MILES_PER_DEGREE_OF_LATITUDE;
+
+  return Array.from({ length: OUTLINE_SEGMENT_COUNT + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / OUTLINE_SEGMENT_COUNT;
+    return {
+      latitude: latitude + radiusDegrees * Math.cos(angle),
+      longitude: longitude + (radiusDegrees * Math.sin(angle)) / getLongitudeScale(latitude),
+    };
+  });
+}
 
 /**
  * The region that centres `area` in the part of the map that `insets` leave uncovered.
@@ -29,7 +52,7 @@ export function getFittedRegion(area, size, insets = NO_INSETS) {
     latitude: area.latitude + (degreesPerPoint * (insets.top - insets.bottom)) / 2,
     longitude: area.longitude,
     latitudeDelta: degreesPerPoint * size.height,
-    longitudeDelta: (degreesPerPoint * size.width) / Math.cos((area.latitude * Math.PI) / 180),
+    longitudeDelta: (degreesPerPoint * size.width) / getLongitudeScale(area.latitude),
   };
 }
 

@@ -1,0 +1,22 @@
+const which = require('which');
+
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+/** Playwright's launch options for the Chromium in `CHROMIUM_PATH`, or else the one on `PATH`. */
+function getChromiumLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+module.exports = { getChromiumLaunchOptions };
