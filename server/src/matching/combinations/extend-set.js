@@ -1,21 +1,11 @@
 /** Branch and bound over a pool of sites that are too close together to be split into regions. */
-import minBy from 'lodash-es/minBy.js';
-import partition from 'lodash-es/partition.js';
 import { addSite } from './ranking.js';
+import { partitionRareSites } from './rare-sites.js';
 import { getChordLength, haveOverlappingWindows } from './sites.js';
-import {
-  countByCapacity,
-  FEW_CAPACITIES,
-  filterViableSites,
-  getCapacityBounds,
-  getCapacityScale,
-} from './viable-sites.js';
+import { filterViableSites, getCapacityBounds, getCapacityScale } from './viable-sites.js';
 
 /** A pool up to this size is enumerated faster than it is filtered. */
-export const SMALL_POOL_SIZE = 12;
-
-/** From this size, enumerating three or more sites costs more than a full subset-sum table. */
-const LARGE_POOL_SIZE = 100;
+export const SMALL_POOL_SIZE = 32;
 
 /** The sites from `pool[startIndex]` on that can be in one set with `site`. */
 function getPartners(site, pool, startIndex, { min, max }, maxSpread) {
@@ -57,14 +47,9 @@ function branchOnSites(ranking, set, pool, target, branchCount) {
  * When every solution needs one of a few sites, trying those first leaves a pool that the next
  * filter empties, instead of a search from each of the common sites.
  */
-function branchOnRarestCapacity(ranking, set, pool, target) {
-  const counts = countByCapacity(pool, FEW_CAPACITIES);
-  if (!counts) {
-    branchOnSites(ranking, set, pool, target, pool.length);
-    return;
-  }
-  const [rarestCapacity] = minBy([...counts], ([, count]) => count);
-  const [rareSites, otherSites] = partition(pool, (site) => site.capacity === rarestCapacity);
+function branchOnRareSitesFirst(ranking, set, pool, target) {
+  if (pool.length === 0) return;
+  const [rareSites, otherSites] = partitionRareSites(pool);
   branchOnSites(ranking, set, [...rareSites, ...otherSites], target, rareSites.length);
   extendSet(ranking, set, otherSites, target);
 }
@@ -86,8 +71,7 @@ export function extendSet(ranking, set, pool, target) {
   } else if (pool.length <= SMALL_POOL_SIZE) {
     branchOnSites(ranking, set, pool, target, pool.length);
   } else {
-    const isExpensive = target.siteCount > 2 && pool.length >= LARGE_POOL_SIZE;
-    const viableSites = filterViableSites(pool, target, isExpensive ? Infinity : FEW_CAPACITIES);
-    if (viableSites.length > 0) branchOnRarestCapacity(ranking, set, viableSites, target);
+    const viableSites = filterViableSites(pool, target);
+    branchOnRareSitesFirst(ranking, set, viableSites, target);
   }
 }

@@ -10,14 +10,13 @@ export const EMPTY_SET = { sites: [], spread: 0 };
 
 /** @returns {SiteSet} */
 export function addSite({ sites, spread }, site) {
-  const position = sites.findIndex((member) => member.index < site.index);
-  return {
-    sites: sites.toSpliced(position === -1 ? sites.length : position, 0, site),
-    spread: sites.reduce(
-      (longest, member) => Math.max(longest, getChordLength(member, site)),
-      spread,
-    ),
-  };
+  let position = 0;
+  let extendedSpread = spread;
+  for (const member of sites) {
+    if (member.index > site.index) position += 1;
+    extendedSpread = Math.max(extendedSpread, getChordLength(member, site));
+  }
+  return { sites: sites.toSpliced(position, 0, site), spread: extendedSpread };
 }
 
 /**

@@ -12,8 +12,8 @@ import { filterViableSites } from './viable-sites.js';
 /** About 6 mm on the ground. Absorbs rounding when coordinates are compared with a chord. */
 const CHORD_EPSILON = 1e-9;
 
-/** A region is searched anew after a reduction only when every part is at most this share of it. */
-const MAX_REDUCED_SHARE = 0.75;
+/** A region is searched period by period only when every period is at most this share of it. */
+const MAX_PERIOD_SHARE = 0.75;
 
 /** A split by day is used when its two periods together are at most this share of the region. */
 const MAX_SPLIT_SHARE = 1.25;
@@ -23,22 +23,12 @@ function isSplittable(extent, ranking) {
   return extent > 4 * (ranking.maxSpread + CHORD_EPSILON);
 }
 
-/** The sites of two periods that hold every set between them, or null if that saves too little. */
+/** Divides the sites into periods that hold every set between them, as long as that saves work. */
 function splitIntoPeriods(sites, target) {
-  const periods = splitByDay(sites)?.map((period) => filterViableSites(period, target, Infinity));
+  const periods = splitByDay(sites)?.map((period) => filterViableSites(period, target));
   const isWorthwhile =
     periods && periods[0].length + periods[1].length <= sites.length * MAX_SPLIT_SHARE;
-  return isWorthwhile ? periods : null;
-}
-
-/**
- * Smaller regions that hold every set of this one, by the full subset-sum table and by period. This
- * costs more than a whole search with plenty of solutions, so it runs only when they are scarce.
- */
-function reduceRegion(sites, target) {
-  const viableSites = filterViableSites(sites, target, Infinity);
-  const periods = splitIntoPeriods(viableSites, target);
-  return periods ? periods.flatMap((period) => reduceRegion(period, target)) : [viableSites];
+  return isWorthwhile ? periods.flatMap((period) => splitIntoPeriods(period, target)) : [sites];
 }
 
 function searchAcrossPlane(ranking, sites, target, { axis, extent, midpoint }) {
@@ -55,9 +45,10 @@ function searchHalves(ranking, sites, target, plane) {
   const [firstHalf, secondHalf] = partition(sites, (site) => isBelow(site) === isFirstSiteBelow);
   searchRegion(ranking, firstHalf, target);
 
-  const regions = ranking.isFull ? [sites] : reduceRegion(sites, target);
-  if (regions.every((region) => region.length <= sites.length * MAX_REDUCED_SHARE)) {
-    for (const region of regions) searchRegion(ranking, region, target);
+  // Half of the region gave too few sets. If the windows are the cause, periods prune better.
+  const periods = ranking.isFull ? [sites] : splitIntoPeriods(sites, target);
+  if (periods.every((period) => period.length <= sites.length * MAX_PERIOD_SHARE)) {
+    for (const period of periods) searchRegion(ranking, period, target);
   } else {
     searchRegion(ranking, secondHalf, target);
     searchAcrossPlane(ranking, sites, target, plane);
@@ -72,7 +63,9 @@ function searchHalves(ranking, sites, target, plane) {
  * @param {import('./viable-sites.js').Target} target
  */
 export function searchRegion(ranking, regionSites, target) {
-  const sites = filterViableSites(ranking.filterContenders(regionSites), target);
+  const contenders = ranking.filterContenders(regionSites);
+  const sites =
+    contenders.length > SMALL_POOL_SIZE ? filterViableSites(contenders, target) : contenders;
   const plane = sites.length > SMALL_POOL_SIZE ? getDividingPlane(sites) : null;
   // Until the ranking is full there is no bound, and splitting is the fastest way to get one.
   if (plane?.extent > CHORD_EPSILON && (!ranking.isFull || isSplittable(plane.extent, ranking))) {
