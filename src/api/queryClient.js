@@ -1,0 +1,24 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+// `networkMode: 'always'` sends a request even when NetInfo reports offline, because NetInfo can be
+// wrong, and makes it fail with an error that a screen can show instead of pausing.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      gcTime: CACHE_MAX_AGE_MS,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Refetches every query whose key starts with one of `resourceNames`, without waiting for it. */
+export function invalidateResources(...resourceNames) {
+  queryClient.invalidateQueries({
+    predicate: (query) => resourceNames.includes(query.queryKey[0]),
+  });
+}
