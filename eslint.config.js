@@ -38,6 +38,7 @@ module.exports = defineConfig([
     // These rules assume React and Metro. Playwright's fixtures call a function named `use`.
     rules: {
       'react-hooks/rules-of-hooks': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
