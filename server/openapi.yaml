@@ -1117,7 +1117,8 @@ components:
     # Values
     Id: { type: string, minLength: 1, maxLength: 64 }
     NextCursor: { type: string, nullable: true }
-    Date: { type: string, format: date }
+    Date: { type: string, format: date, pattern: '^2\d{3}-' }
+    OptionalDate: { type: string, format: date, pattern: '^2\d{3}-', nullable: true }
     Instant: { type: integer, minimum: 0, maximum: 9007199254740991 }
     Sequence: { type: integer, minimum: 0, maximum: 9007199254740991 }
     Zip: { type: string, pattern: '^\d{5}$' }
@@ -1463,7 +1464,7 @@ components:
         feeding: { $ref: '#/components/schemas/Feeding' }
         biosecurity: { $ref: '#/components/schemas/Biosecurity' }
         availableFrom: { $ref: '#/components/schemas/Date' }
-        availableUntil: { type: string, format: date, nullable: true }
+        availableUntil: { $ref: '#/components/schemas/OptionalDate' }
         notes: { $ref: '#/components/schemas/Notes' }
         askingRateCents:
           description: Per space per year.
@@ -1521,7 +1522,7 @@ components:
         feeding: { $ref: '#/components/schemas/Feeding' }
         biosecurity: { $ref: '#/components/schemas/Biosecurity' }
         availableFrom: { $ref: '#/components/schemas/Date' }
-        availableUntil: { type: string, format: date, nullable: true }
+        availableUntil: { $ref: '#/components/schemas/OptionalDate' }
         status: { $ref: '#/components/schemas/FacilityStatus' }
         hidden: { type: boolean }
         notes: { $ref: '#/components/schemas/Notes' }
@@ -1761,7 +1762,7 @@ components:
         spreadMiles: { $ref: '#/components/schemas/DistanceMiles' }
         distanceMiles: { $ref: '#/components/schemas/DistanceMiles' } # To the farthest site.
         availableFrom: { $ref: '#/components/schemas/Date' }
-        availableUntil: { type: string, format: date, nullable: true }
+        availableUntil: { $ref: '#/components/schemas/OptionalDate' }
         hasMixedBarnTypes: { type: boolean }
         estimatedCostCents: { type: integer, nullable: true }
     NearMatchReason:
@@ -1834,8 +1835,8 @@ components:
         radiusMiles: { $ref: '#/components/schemas/RadiusMiles' }
         headCount: { $ref: '#/components/schemas/HeadCount' }
         tolerancePercent: { $ref: '#/components/schemas/TolerancePercent' }
-        startDate: { type: string, format: date, nullable: true }
-        endDate: { type: string, format: date, nullable: true }
+        startDate: { $ref: '#/components/schemas/OptionalDate' }
+        endDate: { $ref: '#/components/schemas/OptionalDate' }
         biosecurity: { $ref: '#/components/schemas/Biosecurity' }
         barnTypes: { $ref: '#/components/schemas/BarnTypes' }
     SavedSearch:
@@ -1862,8 +1863,8 @@ components:
         radiusMiles: { $ref: '#/components/schemas/RadiusMiles' }
         headCount: { $ref: '#/components/schemas/HeadCount' }
         tolerancePercent: { type: integer }
-        startDate: { type: string, format: date, nullable: true }
-        endDate: { type: string, format: date, nullable: true }
+        startDate: { $ref: '#/components/schemas/OptionalDate' }
+        endDate: { $ref: '#/components/schemas/OptionalDate' }
         biosecurity: { $ref: '#/components/schemas/Biosecurity' }
         barnTypes: { $ref: '#/components/schemas/BarnTypes' }
         createdAt: { $ref: '#/components/schemas/Instant' }

@@ -1,0 +1,93 @@
+import Sqlite from 'better-sqlite3';
+import camelCase from 'lodash-es/camelCase.js';
+import mapValues from 'lodash-es/mapValues.js';
+import memoize from 'lodash-es/memoize.js';
+
+const DECODERS_BY_COLUMN_TYPE = { BOOLEAN: Boolean, JSON_TEXT: JSON.parse };
+
+function encodeParameter(value) {
+  if (typeof value === 'boolean') return Number(value);
+  if (typeof value === 'object' && value !== null) return JSON.stringify(value);
+  return value;
+}
+
+function decodeRow(values, columns) {
+  const row = {};
+  columns.forEach(({ key, decode }, index) => {
+    const value = values[index];
+    row[key] = decode && value !== null ? decode(value) : value;
+  });
+  return row;
+}
+
+/**
+ * Opens SQLite for plain SQL with `@name` parameters. Statements are prepared once, rows come back
+ * with camelCase keys, and BOOLEAN and JSON_TEXT columns are converted in both directions.
+ *
+ * @param {string | Buffer} source A file path, `:memory:` or a serialized database.
+ */
+export function openDatabase(source) {
+  const connection = new Sqlite(source);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // Overwrites deleted rows, so that a deleted account cannot be read from free pages.
+  connection.pragma('secure_delete = ON');
+
+  const prepareWrite = memoize((sql) => connection.prepare(sql));
+  const prepareRead = memoize((sql) => {
+    const statement = connection.prepare(sql).raw();
+    const columns = statement
+      .columns()
+      .map(({ name, type }) => ({ key: camelCase(name), decode: DECODERS_BY_COLUMN_TYPE[type] }));
+    return { statement, columns };
+  });
+  const runInTransaction = connection.transaction((work) => work());
+  const commitCallbacks = [];
+
+  return {
+    connection,
+
+    /** Returns the first row, or undefined. */
+    get(sql, parameters) {
+      const { statement, columns } = prepareRead(sql);
+      const values = statement.get(mapValues(parameters, encodeParameter));
+      return values && decodeRow(values, columns);
+    },
+
+    all(sql, parameters) {
+      const { statement, columns } = prepareRead(sql);
+      const rows = statement.all(mapValues(parameters, encodeParameter));
+      return rows.map((values) => decodeRow(values, columns));
+    },
+
+    /** Returns the number of changed rows. */
+    run(sql, parameters) {
+      return prepareWrite(sql).run(mapValues(parameters, encodeParameter)).changes;
+    },
+
+    /** Runs synchronous `work` atomically and returns its result. Calls may nest. */
+    transaction(work) {
+      const outerCallbackCount = commitCallbacks.length;
+      let result;
+      try {
+        result = runInTransaction.immediate(work);
+      } catch (error) {
+        commitCallbacks.length = outerCallbackCount;
+        throw error;
+      }
+      if (!connection.inTransaction) commitCallbacks.splice(0).forEach((callback) => callback());
+      return result;
+    },
+
+    /** Defers `callback` until the open transaction commits, and drops it on a rollback. */
+    afterCommit(callback) {
+      if (connection.inTransaction) commitCallbacks.push(callback);
+      else callback();
+    },
+
+    close() {
+      connection.close();
+    },
+  };
+}
