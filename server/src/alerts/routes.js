@@ -1,0 +1,44 @@
+import { Router } from 'express';
+import { createNotFoundError } from '../errors.js';
+import { listNewestFirst } from '../http/pagination.js';
+import { listAlerts, markAlertsRead } from './queries.js';
+import { deleteSavedSearch, listSavedSearches } from './saved-search-queries.js';
+import { saveSearch } from './saved-searches.js';
+import { serializeAlert, serializeSavedSearch } from './serializers.js';
+
+export function createAlertRouter(context) {
+  const { database } = context;
+  const router = Router();
+
+  const serializeSearch = (search) => serializeSavedSearch(database, search);
+
+  router.get('/saved-searches', ({ user, query }, response) => {
+    const listRows = (page) => listSavedSearches(database, { userId: user.id, ...page });
+    response.json(listNewestFirst(query.cursor, listRows, serializeSearch));
+  });
+
+  router.post('/saved-searches', ({ user, body }, response) => {
+    response.status(201).json(serializeSearch(saveSearch(context, user, body)));
+  });
+
+  router.delete('/saved-searches/:id', ({ user, params }, response) => {
+    if (!deleteSavedSearch(database, user.id, params.id)) {
+      throw createNotFoundError('saved search', params.id);
+    }
+    response.status(204).end();
+  });
+
+  router.get('/alerts', ({ user, query }, response) => {
+    const listRows = (page) => listAlerts(database, { userId: user.id, ...page });
+    response.json(
+      listNewestFirst(query.cursor, listRows, (alert) => serializeAlert(context, alert)),
+    );
+  });
+
+  router.post('/alerts/read', ({ user, body }, response) => {
+    markAlertsRead(database, user.id, body.createdUntil);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,34 @@
+import { Router } from 'express';
+import { consumeRateLimit } from '../rate-limits.js';
+import { createSession, refreshSession, revokeSession } from './sessions.js';
+import { normalizeEmail, redeemSignInCode, sendSignInCode } from './sign-in-codes.js';
+
+export function createAuthRouter(context) {
+  const router = Router();
+
+  router.post('/auth/codes', async (request, response) => {
+    const email = normalizeEmail(request.body.email);
+    await consumeRateLimit(context, 'codesPerIp', request.ip);
+    await consumeRateLimit(context, 'codesPerEmail', email);
+    await sendSignInCode(context, email);
+    response.status(202).end();
+  });
+
+  router.post('/auth/sessions', async (request, response) => {
+    const email = normalizeEmail(request.body.email);
+    await consumeRateLimit(context, 'signInsPerIp', request.ip);
+    redeemSignInCode(context, email, request.body.code);
+    response.status(201).json(createSession(context, email));
+  });
+
+  router.post('/auth/sessions/refresh', (request, response) => {
+    response.json(refreshSession(context, request.body.refreshToken));
+  });
+
+  router.delete('/auth/sessions/current', (request, response) => {
+    revokeSession(context, request.user, request.sessionId);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { registerSocketHandlers } from './realtime/socket-server.js';
+import { SECOND_MS } from './time.js';
+
+const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** Closes sockets and waits for the requests in flight, up to DRAIN_TIMEOUT_MS. */
+async function drainConnections(httpServer, io) {
+  // A keep-alive connection stays open after its last response unless it is closed again.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await io.close();
+  clearInterval(idleTimer);
+  clearTimeout(drainTimer);
+}
+
+/** Serves `app` and Socket.IO on the host and port of `context.settings`. */
+export async function startServer(context, app) {
+  const { io, settings, shutdownHooks, database } = context;
+  const httpServer = createServer(app);
+  io.attach(httpServer);
+  registerSocketHandlers(context);
+  httpServer.listen(settings.port, settings.host);
+  await once(httpServer, 'listening');
+
+  return {
+    port: httpServer.address().port,
+    async stop() {
+      await drainConnections(httpServer, io);
+      await Promise.all(shutdownHooks.map((runHook) => runHook()));
+      database.close();
+    },
+  };
+}
