@@ -1,0 +1,92 @@
+import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../src/time.js';
+import { createUser } from '../support/factories.js';
+import { startTestServer } from '../support/test-server.js';
+
+const EMAIL = 'grower@example.com';
+
+async function requestCode(server, email = EMAIL) {
+  await server.post('/auth/codes', { email }).expect(202);
+  return server.mailbox.getLatestCode(EMAIL);
+}
+
+const submitCode = (server, code) => server.post('/auth/sessions', { email: EMAIL, code });
+const getOtherCode = (code) => (code === '000000' ? '111111' : '000000');
+
+describe('sign-in codes', () => {
+  it('returns tokens for the emailed code', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+
+    const response = await submitCode(server, code);
+
+    expect(response.status).toBe(201);
+    expect(response.body.accessToken).toEqual(expect.any(String));
+  });
+
+  it('signs in to the existing account when the email has capitals and spaces', async () => {
+    const server = await startTestServer();
+    const user = createUser(server, { email: EMAIL });
+    const code = await requestCode(server, ' Grower@Example.COM ');
+
+    const response = await server.post('/auth/sessions', { email: 'GROWER@example.com ', code });
+
+    expect(response.body.userId).toBe(user.id);
+  });
+
+  it('accepts a code pasted with a space', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+
+    const response = await submitCode(server, `${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(response.status).toBe(201);
+  });
+
+  it('refuses a code that was already used', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+    await submitCode(server, code).expect(201);
+
+    const response = await submitCode(server, code);
+
+    expect(response.body.error.code).toBe('invalid_code');
+  });
+
+  it('refuses a code after 10 minutes', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+    server.clock.advance(10 * MINUTE_MS);
+
+    const response = await submitCode(server, code);
+
+    expect(response.body.error.code).toBe('invalid_code');
+  });
+
+  it.each([
+    { failureCount: 4, expectedStatus: 201 },
+    { failureCount: 5, expectedStatus: 401 },
+  ])(
+    'returns $expectedStatus for the correct code after $failureCount failed attempts',
+    async ({ failureCount, expectedStatus }) => {
+      const server = await startTestServer();
+      const code = await requestCode(server);
+      for (let attempt = 0; attempt < failureCount; attempt += 1) {
+        await submitCode(server, getOtherCode(code)).expect(401);
+      }
+
+      const response = await submitCode(server, code);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('returns 503 when the SMTP server refuses the mail', async () => {
+    const server = await startTestServer();
+    server.mailbox.refusalCode = 451;
+
+    const response = await server.post('/auth/codes', { email: EMAIL });
+
+    expect(response.body.error.code).toBe('mail_unavailable');
+  });
+});

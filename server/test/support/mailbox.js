@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP listener on loopback. Set `refusalCode` to make it refuse recipients. */
+export async function startMailbox() {
+  const mailbox = { mails: [], refusalCode: null };
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onRcptTo(address, session, callback) {
+      const responseCode = mailbox.refusalCode;
+      callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
+    },
+    async onData(stream, session, callback) {
+      const { subject, text } = await simpleParser(stream);
+      const recipients = session.envelope.rcptTo.map(({ address }) => address);
+      mailbox.mails.push({ recipients, subject, text });
+      callback();
+    },
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const listMail = (email) => mailbox.mails.filter(({ recipients }) => recipients.includes(email));
+  return Object.assign(mailbox, {
+    smtpUrl: `smtp://127.0.0.1:${server.server.address().port}`,
+    listMail,
+    getLatestCode: (email) => listMail(email).at(-1).text.match(/\d{6}/)[0],
+    stop: () => new Promise((resolve) => server.close(resolve)),
+  });
+}
