@@ -14,13 +14,8 @@
  * @property {string[]} [biosecurity]
  * @property {string[]} [barnTypes]
  */
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { getDistanceMiles } from '../geo/distance.js';
-
-/** A public point is up to 5 miles from the real one, so every radius is extended by as much. */
-export const BLUR_ALLOWANCE_MILES = 5;
+import { BLUR_RADIUS_MILES, getDistanceMiles, getPublicPoint } from '../geo/distance.js';
+import { addDaysToDate } from '../time.js';
 
 const WANTED_POST_TOLERANCE_PERCENT = 10;
 
@@ -36,12 +31,13 @@ export function isInRange(value, { min, max }) {
   return value >= min && value <= max;
 }
 
-export function getPublicPoint(listing) {
-  return { lat: listing.latPublic, lng: listing.lngPublic };
+/** A public point is up to 5 miles from the real one, so every radius is extended by as much. */
+export function getMaxDistanceMiles({ radiusMiles }) {
+  return radiusMiles + BLUR_RADIUS_MILES;
 }
 
-export function isWithinRadius(distanceMiles, { radiusMiles }) {
-  return distanceMiles <= radiusMiles + BLUR_ALLOWANCE_MILES;
+export function isWithinRadius(distanceMiles, criteria) {
+  return distanceMiles <= getMaxDistanceMiles(criteria);
 }
 
 /** With one date, that day is the whole window. */
@@ -96,14 +92,13 @@ export function fitsSearch(facility, criteria, today) {
 
 /** @returns {SearchCriteria} */
 export function toSearchCriteria(wantedPost) {
-  const lastDay = addDays(parseISO(wantedPost.startDate), 7 * wantedPost.durationWeeks - 1);
   return {
     ...getPublicPoint(wantedPost),
     radiusMiles: wantedPost.radiusMiles,
     headCount: wantedPost.headCount,
     tolerancePercent: WANTED_POST_TOLERANCE_PERCENT,
     startDate: wantedPost.startDate,
-    endDate: formatISO(lastDay, { representation: 'date' }),
+    endDate: addDaysToDate(wantedPost.startDate, 7 * wantedPost.durationWeeks - 1),
     biosecurity: wantedPost.biosecurity,
     barnTypes: wantedPost.barnTypes,
   };

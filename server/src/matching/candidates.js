@@ -1,0 +1,18 @@
+import { getMaxDistanceMiles, isInRange, meetsRequirements } from './fit.js';
+
+/**
+ * The facilities on the market that meet `criteria` and have a capacity in `capacityRange`.
+ *
+ * @param {import('./replica/listing-index.js').ListingIndex} facilities
+ * @returns {import('./replica/listing-index.js').Neighbor[]} In no particular order.
+ */
+export function listCandidates(facilities, criteria, capacityRange, today) {
+  return facilities.listWithin(
+    criteria,
+    getMaxDistanceMiles(criteria),
+    (facility) =>
+      facility.isOnMarket &&
+      isInRange(facility.capacityHead, capacityRange) &&
+      meetsRequirements(facility, criteria, today),
+  );
+}

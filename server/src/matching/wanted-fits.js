@@ -1,0 +1,59 @@
+import { getPublicPoint } from '../geo/distance.js';
+import { isOpenWantedPost } from './browse.js';
+import { getCriteriaFit, getMaxDistanceMiles, toSearchCriteria } from './fit.js';
+import { isAfterKey, toNeighbor, toPageEntry } from './replica/listing-index.js';
+
+const FITS_IN_ORDER = ['exact', 'partial'];
+const MAX_POST_DISTANCE_MILES = getMaxDistanceMiles({ radiusMiles: 300 });
+
+/** A changed post is a new object in the replica, so an entry is never stale. */
+const criteriaByPost = new WeakMap();
+
+function getFit(facility, wantedPost, today) {
+  if (!isOpenWantedPost(wantedPost, today)) return null;
+  if (!criteriaByPost.has(wantedPost)) criteriaByPost.set(wantedPost, toSearchCriteria(wantedPost));
+  return getCriteriaFit(facility, criteriaByPost.get(wantedPost));
+}
+
+/**
+ * Up to `page.limit` posts that `facility` fits: exact fits first, then nearest first. The key of
+ * an entry is the position of its fit in that order, followed by its distance key.
+ */
+export function listWantedFits({ wantedPosts }, { facility, today, page }) {
+  const center = getPublicPoint(facility);
+  const [afterFitIndex, ...afterKey] = page.afterKey;
+  const entries = [];
+
+  for (const [fitIndex, fit] of FITS_IN_ORDER.entries()) {
+    if (fitIndex < afterFitIndex || entries.length === page.limit) continue;
+    const isOnPage = (post) =>
+      getFit(facility, post, today) === fit &&
+      (fitIndex > afterFitIndex || isAfterKey(toNeighbor(center, post), afterKey));
+    const limit = page.limit - entries.length;
+    for (const neighbor of wantedPosts.listNearest(
+      center,
+      MAX_POST_DISTANCE_MILES,
+      limit,
+      isOnPage,
+    )) {
+      const { id, key } = toPageEntry(neighbor);
+      entries.push({ id, fit, key: [fitIndex, ...key] });
+    }
+  }
+  return entries;
+}
+
+export function countWantedFits({ wantedPosts }, { facilities, today }) {
+  const fittingPosts = new Set();
+  const countsByFacilityId = {};
+  for (const facility of facilities) {
+    const neighbors = wantedPosts.listWithin(
+      getPublicPoint(facility),
+      MAX_POST_DISTANCE_MILES,
+      (post) => getFit(facility, post, today) !== null,
+    );
+    countsByFacilityId[facility.id] = neighbors.length;
+    for (const { listing } of neighbors) fittingPosts.add(listing);
+  }
+  return { wantedPostCount: fittingPosts.size, countsByFacilityId };
+}
