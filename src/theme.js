@@ -58,7 +58,7 @@ export const TYPOGRAPHY = {
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   body: { fontSize: 16, lineHeight: 22, fontWeight: '400' },
-  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   caption: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   small: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 };

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', paddingVertical: SPACING.sm },
   badge: { position: 'absolute', top: -4, left: 16 },
-  label: { fontWeight: '600' },
+  label: { fontWeight: '500' },
   selectedLabel: { fontWeight: '700' },
 });
