@@ -502,6 +502,21 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/PublicWantedPostPage' }
         default: { $ref: '#/components/responses/Error' }
+  /wanted-posts/{id}/facility-fits:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: listFacilityFits
+      tags: [matching]
+      summary: List the own facilities that fit a Wanted post, exact fits first
+      security: [owner: []]
+      parameters: [{ $ref: '#/components/parameters/Cursor' }]
+      responses:
+        '200':
+          description: A page, with `fit` on each facility
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FacilityPage' }
+        default: { $ref: '#/components/responses/Error' }
   /wanted-fit-counts:
     get:
       operationId: getWantedFitCounts
@@ -1169,6 +1184,7 @@ components:
     FacilityStatus: { type: string, enum: [available, reserved, under_contract] }
     WantedPostStatus: { type: string, enum: [open, reserved, under_contract, closed] }
     DealStatus: { type: string, enum: [open, reserved, under_contract, closed, cancelled] }
+    Fit: { type: string, enum: [exact, partial] }
     ListingType: { type: string, enum: [facility, wanted, classified] }
     FlagTargetType: { type: string, enum: [facility, wanted, classified, message] }
     ClassifiedCategory: { type: string, enum: [equipment, feed, services] }
@@ -1532,6 +1548,7 @@ components:
         updatedAt: { $ref: '#/components/schemas/Instant' }
         # Present in searches and on the detail route.
         distanceMiles: { $ref: '#/components/schemas/DistanceMiles' }
+        fit: { $ref: '#/components/schemas/Fit' }
         headDifference:
           description: Capacity minus the searched head count, on exact and near matches.
           type: integer
@@ -1672,7 +1689,7 @@ components:
         updatedAt: { $ref: '#/components/schemas/Instant' }
         # Present in searches and on the detail route.
         distanceMiles: { $ref: '#/components/schemas/DistanceMiles' }
-        fit: { type: string, enum: [exact, partial] }
+        fit: { $ref: '#/components/schemas/Fit' }
         # Present only for the author.
         zip: { $ref: '#/components/schemas/Zip' }
         latExact: { $ref: '#/components/schemas/Latitude' }
