@@ -1,0 +1,20 @@
+import { COLORS, MAP_COLORS } from '../../theme';
+
+export const BLUR_RADIUS_MILES = 5;
+
+/**
+ * The circle around a public point that contains the real location.
+ *
+ * @returns {import('../../services/interfaces').MapCircle}
+ */
+export function getApproximateAreaCircle(latitude, longitude) {
+  return {
+    id: 'approximate-area',
+    latitude,
+    longitude,
+    radiusMiles: BLUR_RADIUS_MILES,
+    strokeColor: COLORS.accent,
+    fillColor: MAP_COLORS.areaFill,
+    isDashed: true,
+  };
+}

@@ -1,0 +1,45 @@
+import { getToday } from './dates';
+import {
+  formatDate,
+  formatMoney,
+  formatNumber,
+  formatWholeDollars,
+  joinDetails,
+} from './formatters';
+
+/** "Open now", "Open Mar 1" or "Ended Jan 3". */
+export function formatOpening({ availableFrom, availableUntil }) {
+  const today = getToday();
+  if (availableUntil && availableUntil < today) return `Ended ${formatDate(availableUntil)}`;
+  return availableFrom <= today ? 'Open now' : `Open ${formatDate(availableFrom)}`;
+}
+
+/** "Now – open-ended" or "Mar 1 – Sep 1". */
+export function formatAvailability({ availableFrom, availableUntil }) {
+  const start = availableFrom <= getToday() ? 'Now' : formatDate(availableFrom);
+  return `${start} – ${availableUntil ? formatDate(availableUntil) : 'open-ended'}`;
+}
+
+/** "Hamilton Co.", from "Hamilton County, IA". */
+export function formatShortArea(areaName) {
+  return areaName.replace(/ County, \w+$/, ' Co.');
+}
+
+/** "exact fit", "80 spare" or "200 short", from capacity minus head count. */
+export function formatHeadDifference(headDifference) {
+  if (headDifference === 0) return 'exact fit';
+  return `${formatNumber(Math.abs(headDifference))} ${headDifference > 0 ? 'spare' : 'short'}`;
+}
+
+/** "$41 / space / yr" */
+export function formatRate(rateCents) {
+  return `${formatMoney(rateCents)} / space / yr`;
+}
+
+/** "About $32,351 for your dates · IA median $40 / space", or "" with neither figure. */
+export function formatCostComparison({ estimatedCostCents, stateMedianRateCents, state }) {
+  return joinDetails(
+    estimatedCostCents && `About ${formatWholeDollars(estimatedCostCents)} for your dates`,
+    stateMedianRateCents && `${state} median ${formatWholeDollars(stateMedianRateCents)} / space`,
+  );
+}
