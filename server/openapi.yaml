@@ -812,9 +812,12 @@ paths:
           multipart/form-data:
             schema:
               type: object
-              required: [photo]
               properties:
-                photo: { type: string, format: binary }
+                photo:
+                  # The route enforces this field: the validator runs before the upload is read.
+                  description: Required. At most 15 MB and 50 megapixels.
+                  type: string
+                  format: binary
       responses:
         '201':
           description: The stored photo
