@@ -4,6 +4,7 @@ import { createPreviewPush } from './createPreviewPush';
 import PreviewMapView from './map/PreviewMapView';
 import PreviewDatePicker from './PreviewDatePicker';
 import { previewPhotoPicker } from './previewPhotoPicker';
+import './preview.css';
 
 const previewSecureStorage = {
   getItem: async (key) => localStorage.getItem(key),

@@ -9,7 +9,7 @@ function waitForApiUrl(serverProcess) {
     let output = '';
     function handleOutput(chunk) {
       output += chunk;
-      const match = /API: (http:\S+)\s/.exec(output);
+      const match = /^API: (http:\S+)\s/m.exec(output);
       if (match) resolve(match[1]);
     }
     serverProcess.stdout.on('data', handleOutput);
