@@ -16,8 +16,10 @@ CREATE TABLE mail_queue (
   row_id INTEGER PRIMARY KEY AUTOINCREMENT,
   user_id TEXT NOT NULL REFERENCES users,
   template TEXT NOT NULL,
+  topic TEXT,
   attempt_count INTEGER NOT NULL DEFAULT 0,
-  due_at INTEGER NOT NULL
+  due_at INTEGER NOT NULL,
+  UNIQUE (user_id, topic)
 );
 CREATE INDEX mail_queue_by_due_time ON mail_queue (due_at);
 
@@ -70,9 +72,12 @@ CREATE INDEX alerts_to_email ON alerts (user_id) WHERE NOT is_read AND NOT is_em
 
 ALTER TABLE users ADD COLUMN alerts_emailed_at INTEGER;
 
+-- The alerts whose listing the recipient can still open.
 CREATE VIEW visible_alerts AS
-  SELECT * FROM alerts
+  SELECT alerts.* FROM alerts JOIN users ON users.id = user_id
   WHERE CASE listing_type
-    WHEN 'facility' THEN EXISTS (SELECT 1 FROM market_facilities WHERE id = facility_id)
-    ELSE EXISTS (SELECT 1 FROM market_wanted_posts WHERE id = wanted_post_id)
+    WHEN 'facility' THEN 'producer' IN (SELECT value FROM json_each(roles))
+      AND EXISTS (SELECT 1 FROM market_facilities WHERE id = facility_id)
+    ELSE 'owner' IN (SELECT value FROM json_each(roles))
+      AND EXISTS (SELECT 1 FROM market_wanted_posts WHERE id = wanted_post_id)
   END;

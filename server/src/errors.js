@@ -29,7 +29,8 @@ const STATUS_BY_CODE = {
   storage_unavailable: 503,
 };
 
-const STORAGE_ERROR_CODE = /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ENOSPC|EIO|EROFS|EDQUOT)/;
+const STORAGE_ERROR_CODE =
+  /^(SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)|ENOSPC|EIO|EROFS|EDQUOT|EFBIG|EACCES)/;
 
 /** A failure that the client is told about, over HTTP or in a socket acknowledgement. */
 export class ApiError extends Error {

@@ -17,7 +17,8 @@ async function startProductionServer() {
   const context = createContext({ database, settings });
   const server = await startServer(context, createApp(context));
   context.shutdownHooks.push(startBackgroundJobs(context));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
+  // Not process.once: npm forwards Ctrl-C, and the second signal would end the drain.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, server.stop);
   context.logger.info({ port: server.port }, 'Listening');
 }
 

@@ -1,10 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import callOnce from 'lodash-es/once.js';
 import { registerSocketHandlers } from './realtime/socket-server.js';
 import { SECOND_MS } from './time.js';
 
 const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
+// Above a reverse proxy's idle timeout, so that it never reuses a connection that is being closed.
+const KEEP_ALIVE_TIMEOUT_MS = 125 * SECOND_MS;
 
 /** Closes sockets and waits for the requests in flight, up to DRAIN_TIMEOUT_MS. */
 async function drainConnections(httpServer, io) {
@@ -19,7 +22,7 @@ async function drainConnections(httpServer, io) {
 /** Serves `app` and Socket.IO on the host and port of `context.settings`. */
 export async function startServer(context, app) {
   const { io, settings, shutdownHooks, database } = context;
-  const httpServer = createServer(app);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   io.attach(httpServer);
   registerSocketHandlers(context);
   httpServer.listen(settings.port, settings.host);
@@ -27,10 +30,10 @@ export async function startServer(context, app) {
 
   return {
     port: httpServer.address().port,
-    async stop() {
+    stop: callOnce(async () => {
       await drainConnections(httpServer, io);
       await Promise.all(shutdownHooks.map((runHook) => runHook()));
       database.close();
-    },
+    }),
   };
 }

@@ -1,6 +1,7 @@
-import { cleanEnv, host, makeValidator, port, str } from 'envalid';
+import { cleanEnv, host, makeValidator, str } from 'envalid';
 
 const MIN_SECRET_LENGTH = 32;
+const MAX_PORT = 65535;
 
 function createValidator(parse, isValid, requirement) {
   return makeValidator((text) => {
@@ -23,6 +24,11 @@ const smtpUrl = createValidator(
 const mailAddress = createValidator(String, (value) => /\S@\S/.test(value), 'an email address');
 const directory = createValidator(String, (value) => value !== '', 'a directory path');
 const positiveNumber = createValidator(Number, (value) => value > 0, 'a number above 0');
+const port = createValidator(
+  (text) => (/^\d+$/.test(text) ? Number(text) : NaN),
+  (value) => value <= MAX_PORT,
+  `an integer from 0 (any free port) to ${MAX_PORT}`,
+);
 const count = createValidator(
   Number,
   (value) => Number.isInteger(value) && value >= 0,

@@ -18,7 +18,8 @@ export function createAlertRouter(context) {
   });
 
   router.post('/saved-searches', ({ user, body }, response) => {
-    response.status(201).json(serializeSearch(saveSearch(context, user, body)));
+    const search = database.transaction(() => saveSearch(context, user, body));
+    response.status(201).json(serializeSearch(search));
   });
 
   router.delete('/saved-searches/:id', ({ user, params }, response) => {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { consumeRateLimit } from '../rate-limits.js';
-import { createSession, refreshSession, revokeSession } from './sessions.js';
+import { refreshSession, revokeSession } from './sessions.js';
 import { normalizeEmail, redeemSignInCode, sendSignInCode } from './sign-in-codes.js';
 
 export function createAuthRouter(context) {
@@ -17,8 +17,7 @@ export function createAuthRouter(context) {
   router.post('/auth/sessions', async (request, response) => {
     const email = normalizeEmail(request.body.email);
     await consumeRateLimit(context, 'signInsPerIp', request.ip);
-    redeemSignInCode(context, email, request.body.code);
-    response.status(201).json(createSession(context, email));
+    response.status(201).json(redeemSignInCode(context, email, request.body.code));
   });
 
   router.post('/auth/sessions/refresh', (request, response) => {

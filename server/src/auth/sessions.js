@@ -1,6 +1,6 @@
 import { createId, createToken, hashToken } from '../crypto.js';
 import { ApiError } from '../errors.js';
-import { findOrInsertUser, updateUser } from '../profiles/queries.js';
+import { findOrInsertUser, findUser, updateUser } from '../profiles/queries.js';
 import { disconnectSession } from '../realtime/rooms.js';
 import { DAY_MS, HOUR_MS } from '../time.js';
 import {
@@ -59,7 +59,7 @@ export function revokeSession(context, user, sessionId) {
   const { database } = context;
   database.transaction(() => {
     deleteSession(database, sessionId);
-    updateUser(database, { ...user, pushToken: null });
+    updateUser(database, { ...findUser(database, user.id), pushToken: null });
     disconnectSession(context, sessionId);
   });
 }

@@ -3,6 +3,7 @@ import { hashWithSecret } from '../crypto.js';
 import { ApiError } from '../errors.js';
 import { MINUTE_MS } from '../time.js';
 import { deleteSignInCode, recordSignInAttempt, replaceSignInCode } from './queries.js';
+import { createSession } from './sessions.js';
 
 const CODE_DIGIT_COUNT = 6;
 const CODE_LIFETIME_MINUTES = 10;
@@ -22,11 +23,6 @@ function hashCredentials({ hmacSecret }, email, code) {
 /** Sends at once, bypassing the mail queue, which would have to store the code unhashed. */
 export async function sendSignInCode({ database, clock, mailer, settings }, email) {
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
-  replaceSignInCode(database, {
-    ...hashCredentials(settings, email, code),
-    expiresAt: clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
-  });
-
   try {
     await mailer.send({
       to: email,
@@ -40,12 +36,18 @@ export async function sendSignInCode({ database, clock, mailer, settings }, emai
   } catch (cause) {
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the mail', { cause });
   }
+  // Stored last, so that a failed mail leaves the previous code valid.
+  replaceSignInCode(database, {
+    ...hashCredentials(settings, email, code),
+    expiresAt: clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+  });
 }
 
-/** Must run outside a transaction, or throwing would roll the attempt count back. */
-export function redeemSignInCode({ database, clock, settings }, email, code) {
+/** Returns a new session's tokens. Must not run in a transaction, which would undo the attempt. */
+export function redeemSignInCode(context, email, code) {
+  const { database, clock, settings } = context;
   const { emailHash, codeHash } = hashCredentials(settings, email, code.replace(/\s/g, ''));
-  const storedCode = recordSignInAttempt(database, emailHash);
+  const storedCode = database.transaction(() => recordSignInAttempt(database, emailHash));
   const isValid =
     storedCode?.codeHash === codeHash &&
     storedCode.attemptCount <= MAX_ATTEMPT_COUNT &&
@@ -53,5 +55,8 @@ export function redeemSignInCode({ database, clock, settings }, email, code) {
   if (!isValid) {
     throw new ApiError('invalid_code', 'code is incorrect, used or expired', { field: 'code' });
   }
-  deleteSignInCode(database, emailHash);
+  return database.transaction(() => {
+    deleteSignInCode(database, emailHash);
+    return createSession(context, email);
+  });
 }

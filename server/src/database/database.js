@@ -48,7 +48,10 @@ export function openDatabase(source) {
   return {
     connection,
 
-    /** Returns the first row, or undefined. */
+    /**
+     * Returns the first row, or undefined. A write with RETURNING must run in a transaction,
+     * because better-sqlite3's get() does not report a failed autocommit.
+     */
     get(sql, parameters) {
       const { statement, columns } = prepareRead(sql);
       const values = statement.get(mapValues(parameters, encodeParameter));

@@ -3,14 +3,19 @@ import { MAIL_TEMPLATES } from './mail-templates.js';
 import { deleteQueuedMail, findDueMail, insertQueuedMail, postponeMail } from './queries.js';
 
 const MAX_RETRY_DELAY_MINUTES = 30;
+// A failed login or a relay policy refuses every recipient, until the operator corrects it.
+const SENDER_REFUSAL = /^(530|5\d\d[ -]5\.7\.)/;
 
 /** Call it in the transaction of the change that the mail reports. */
 export function enqueueMail({ database, clock }, userId, template) {
-  insertQueuedMail(database, { userId, template, dueAt: clock.now() });
+  const { topic = null } = MAIL_TEMPLATES[template];
+  insertQueuedMail(database, { userId, template, topic, dueAt: clock.now() });
 }
 
 function isRecipientRefused(error) {
-  return error.command === 'RCPT TO' && error.responseCode >= 500;
+  return (
+    error.command === 'RCPT TO' && error.responseCode >= 500 && !SENDER_REFUSAL.test(error.response)
+  );
 }
 
 /** Returns false when the mail stays queued for a retry. */

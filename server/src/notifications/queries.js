@@ -1,6 +1,7 @@
 export function insertQueuedMail(database, mail) {
   database.run(
-    'INSERT INTO mail_queue (user_id, template, due_at) VALUES (@userId, @template, @dueAt)',
+    `INSERT OR REPLACE INTO mail_queue (user_id, template, topic, due_at)
+     VALUES (@userId, @template, @topic, @dueAt)`,
     mail,
   );
 }

@@ -4,11 +4,16 @@ import { getZipCode } from '../geo/zip-codes.js';
 import { hideListingsOfDroppedRoles } from '../listings/service.js';
 import { foldText, trimFields } from '../text.js';
 import { assertAnonymousText } from './anonymous-text.js';
-import { clearPushToken, findUserByPseudonymKey, updateUser } from './queries.js';
+import { clearPushToken, findUser, findUserByPseudonymKey, updateUser } from './queries.js';
 import { formatPseudonym, isSuspended } from './serializers.js';
 
 const APPLICATION_FIELDS = ['pseudonym', 'realName', 'company', 'phone', 'homeZip', 'roles'];
 const VERIFIED_FIELDS = ['realName', 'company'];
+const ANONYMITY_FIELDS = ['pseudonym', 'realName', 'company', 'phone'];
+
+function hasAnyChange(currentUser, changedUser, fields) {
+  return fields.some((field) => changedUser[field] !== currentUser[field]);
+}
 
 export function assertProfileExists(user) {
   if (!hasProfile(user)) throw new ApiError('not_found', 'The account has no profile yet');
@@ -31,7 +36,7 @@ function needsReview(currentUser, changedUser) {
   if (!hasProfile(currentUser)) return !currentUser.isModerator;
   return (
     currentUser.verification === 'rejected' ||
-    VERIFIED_FIELDS.some((field) => changedUser[field] !== currentUser[field])
+    hasAnyChange(currentUser, changedUser, VERIFIED_FIELDS)
   );
 }
 
@@ -41,7 +46,9 @@ function deriveApplicationColumns({ database, clock }, currentUser, changedUser)
     throw new ApiError('account_suspended', 'A suspended account cannot change its application');
   }
   getZipCode(database, changedUser.homeZip, 'homeZip');
-  assertAnonymousText(database, changedUser, { pseudonym: changedUser.pseudonym });
+  if (hasAnyChange(currentUser, changedUser, ANONYMITY_FIELDS)) {
+    assertAnonymousText(database, changedUser, { pseudonym: changedUser.pseudonym });
+  }
   const pseudonymKey = getAvailablePseudonymKey(database, changedUser);
 
   return needsReview(currentUser, changedUser)
@@ -50,9 +57,11 @@ function deriveApplicationColumns({ database, clock }, currentUser, changedUser)
 }
 
 /** `changes` holds only the fields of the ProfileChanges schema, which is the allowlist. */
-export function updateProfile(context, currentUser, changes) {
+export function updateProfile(context, { id }, changes) {
   const { database } = context;
   database.transaction(() => {
+    // Read under the write lock, because grant-moderator changes the row from another process.
+    const currentUser = findUser(database, id);
     const user = {
       ...currentUser,
       ...trimFields(changes),
