@@ -60,3 +60,42 @@ export async function createFacility(owner, overrides) {
 export async function createWantedPost(producer, overrides) {
   return (await producer.post('/wanted-posts', buildWantedPostFields(overrides)).expect(201)).body;
 }
+
+export function createModerator(server) {
+  return createUser(server, { isModerator: true });
+}
+
+/** A signed-in account that has not been through onboarding. */
+export function createUserWithoutProfile(server, email = 'newcomer@example.com') {
+  const user = signInUser(server, { email });
+  return { ...user, id: user.userId };
+}
+
+export function buildProfileFields(overrides) {
+  return {
+    pseudonym: 'Prairie Finisher',
+    realName: 'Sample Newcomer',
+    company: 'Example Acres',
+    homeZip: '50010',
+    roles: ['producer'],
+    ...overrides,
+  };
+}
+
+export function buildSavedSearchFields(overrides) {
+  return { zip: '50010', radiusMiles: 50, headCount: 2400, tolerancePercent: 10, ...overrides };
+}
+
+export async function createSavedSearch(producer, overrides) {
+  const fields = buildSavedSearchFields(overrides);
+  return (await producer.post('/saved-searches', fields).expect(201)).body;
+}
+
+export async function createFlag(reporter, targetType, target, reason = 'Spam') {
+  const fields = { targetType, targetId: target.id, reason };
+  return (await reporter.post('/flags', fields).expect(201)).body;
+}
+
+export async function suspendUser(moderator, user) {
+  await moderator.put(`/moderation/users/${user.id}/suspension`, { reason: 'Abuse' }).expect(204);
+}

@@ -2,14 +2,20 @@ import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP listener on loopback. Set `refusalCode` to make it refuse recipients. */
+/**
+ * A real SMTP listener on loopback. Set `refusalCode` to make it refuse recipients, and `isDown` to
+ * make it refuse connections.
+ */
 export async function startMailbox() {
-  const mailbox = { mails: [], refusalCode: null };
+  const mailbox = { mails: [], refusalCode: null, isDown: false };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onConnect(session, callback) {
+      callback(mailbox.isDown && Object.assign(new Error('Unavailable'), { responseCode: 421 }));
+    },
     onRcptTo(address, session, callback) {
       const responseCode = mailbox.refusalCode;
       callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
@@ -21,6 +27,8 @@ export async function startMailbox() {
       callback();
     },
   });
+  // A client that is killed in mid-delivery resets its connection.
+  server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const listMail = (email) => mailbox.mails.filter(({ recipients }) => recipients.includes(email));
