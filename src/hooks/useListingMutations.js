@@ -49,6 +49,11 @@ function replaceCachedListing(listingType, listing) {
   updateCachedItems(listingType, (items) =>
     items.map((item) => (item.id === listing.id ? listing : item)),
   );
+  const [resourceName] = OWN_LISTINGS_QUERY_KEYS[listingType];
+  queryClient.setQueriesData(
+    { queryKey: [resourceName, 'detail', listing.id] },
+    (detail) => detail && { ...detail, ...listing },
+  );
 }
 
 /** The mutation takes `{ fields, idempotencyKey }`. */

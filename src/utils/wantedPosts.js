@@ -1,3 +1,4 @@
+import { formatShortArea } from './facilityFormatters';
 import { formatNumber } from './formatters';
 
 /** Badge props for each value of a `fit` field. */
@@ -5,6 +6,11 @@ export const FIT_BADGES = {
   exact: { label: 'Exact fit', tone: 'green', icon: 'check-circle-outline' },
   partial: { label: 'Partial fit', tone: 'blue', icon: 'circle-half-full' },
 };
+
+/** "Wanted in Story Co." */
+export function formatWantedPostName({ areaName }) {
+  return `Wanted in ${formatShortArea(areaName)}`;
+}
 
 /** "50–280 lb" */
 export function formatWeightRange({ entryWeightLb, targetWeightLb }) {

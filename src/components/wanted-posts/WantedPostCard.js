@@ -1,20 +1,27 @@
-import { useRouter } from 'expo-router';
+import { useOpenWantedPost } from '../../hooks/useWantedPost';
+import { formatShortArea } from '../../utils/facilityFormatters';
 import { formatDateRange, formatDistance, formatNumber, joinDetails } from '../../utils/formatters';
 import { LABELS, STATUS_TONES } from '../../utils/labels';
 import { FIT_BADGES, formatWeightRange } from '../../utils/wantedPosts';
 import ListRow from '../ListRow';
 
-/** A Wanted post as owners see it. Without `onPress`, a tap opens its detail screen. */
-export default function WantedPostCard({ wantedPost, onPress }) {
-  const router = useRouter();
-  const { id, producer, areaName, distanceMiles, status, fit, startDate, endDate } = wantedPost;
+/**
+ * A Wanted post as owners see it. Without `onPress`, a tap opens its detail screen, which measures
+ * the distance from `centerZip` as the list did.
+ */
+export default function WantedPostCard({ wantedPost, centerZip, onPress }) {
+  const openWantedPost = useOpenWantedPost(centerZip);
+  const { producer, areaName, distanceMiles, status, fit, startDate, endDate } = wantedPost;
 
   return (
     <ListRow
       tone={STATUS_TONES[status]}
       avatarName={producer.pseudonym}
       title={producer.pseudonym}
-      subtitle={joinDetails(areaName, distanceMiles !== undefined && formatDistance(distanceMiles))}
+      subtitle={joinDetails(
+        formatShortArea(areaName),
+        distanceMiles !== undefined && formatDistance(distanceMiles),
+      )}
       figure={formatNumber(wantedPost.headCount)}
       figureCaption="head"
       badges={[
@@ -24,7 +31,7 @@ export default function WantedPostCard({ wantedPost, onPress }) {
         { label: formatDateRange(startDate, endDate), tone: fit ? 'slate' : 'green' },
         { label: formatWeightRange(wantedPost) },
       ]}
-      onPress={onPress ?? (() => router.push(`/wanted-posts/${id}`))}
+      onPress={onPress ?? (() => openWantedPost(wantedPost))}
     />
   );
 }

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import OwnFacilityRow from '../../../src/components/facilities/OwnFacilityRow';
+import ListingsEmptyState from '../../../src/components/listings/ListingsEmptyState';
+import ListingsOverview from '../../../src/components/listings/ListingsOverview';
+import NewListingButton from '../../../src/components/listings/NewListingButton';
+import PagedList from '../../../src/components/PagedList';
+import Screen from '../../../src/components/Screen';
+import TabHeader from '../../../src/components/TabHeader';
+import OwnWantedPostRow from '../../../src/components/wanted-posts/OwnWantedPostRow';
+import { useIsVerifiedOwner, useWantedFitCounts } from '../../../src/hooks/useFits';
+import { useListingSummary, useOwnListings } from '../../../src/hooks/useOwnListings';
+import { useProfile } from '../../../src/hooks/useProfile';
+
+const LISTING_ORDER_BY_ROLE = { owner: ['facility', 'wanted'], producer: ['wanted', 'facility'] };
+
+export default function ListingsScreen() {
+  const { activeRole = 'producer' } = useProfile();
+  const [filter, setFilter] = useState('all');
+  const listingTypes = filter === 'all' ? LISTING_ORDER_BY_ROLE[activeRole] : [filter];
+  const query = useOwnListings(listingTypes);
+  const { data: summary, refetch: refetchSummary } = useListingSummary();
+  const { data: fitCounts, refetch: refetchFitCounts } = useWantedFitCounts();
+  const isVerifiedOwner = useIsVerifiedOwner();
+  const hasOverview = summary && (filter !== 'all' || query.data?.length > 0);
+
+  const handleRefresh = () =>
+    Promise.all([query.refetch(), refetchSummary(), isVerifiedOwner && refetchFitCounts()]);
+
+  const renderItem = ({ item: { id, listingType, listing } }) =>
+    listingType === 'facility' ? (
+      <OwnFacilityRow key={id} facility={listing} fitCount={fitCounts?.countsByFacilityId[id]} />
+    ) : (
+      <OwnWantedPostRow key={id} wantedPost={listing} />
+    );
+
+  return (
+    <Screen
+      header={<TabHeader title="My listings" actions={<NewListingButton />} />}
+      offlineMessage="You're offline. Reconnect to change your listings."
+    >
+      <PagedList
+        query={{ ...query, refetch: handleRefresh }}
+        renderItem={renderItem}
+        getItemType={(item) => item.listingType}
+        header={
+          hasOverview && (
+            <ListingsOverview {...{ summary, fitCounts, filter }} onFilterChange={setFilter} />
+          )
+        }
+        emptyState={<ListingsEmptyState listingType={listingTypes[0]} />}
+      />
+    </Screen>
+  );
+}

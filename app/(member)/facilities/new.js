@@ -1,0 +1,5 @@
+import FacilityEditor from '../../../src/components/facilities/FacilityEditor';
+
+export default function NewFacilityScreen() {
+  return <FacilityEditor />;
+}

@@ -1,0 +1,42 @@
+import upperFirst from 'lodash/upperFirst';
+import { useActionGate } from '../../hooks/useActionGate';
+import { useListingAction } from '../../hooks/useListingAction';
+import { useDeleteListing } from '../../hooks/useListingMutations';
+import { requestConfirmation } from '../../store/confirmationStore';
+import { LISTING_TYPES } from '../../utils/listings';
+import IconButton from '../IconButton';
+
+const CONSEQUENCES = [
+  'Any deal on it is cancelled.',
+  'Its chats keep their history but become read-only.',
+  "This can't be undone. To take it down for a while, turn off Show instead.",
+];
+
+export default function DeleteListingButton({ listingType, listing, name }) {
+  const { gateAction } = useActionGate();
+  const deletion = useDeleteListing(listingType);
+  const runDeletion = useListingAction(deletion);
+  const { noun } = LISTING_TYPES[listingType];
+
+  const handlePress = async () => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-can-outline',
+      title: `Delete this ${noun}?`,
+      message: name,
+      // A moderator's removal has already ended the listing's deals and chats.
+      details: listing.isRemoved ? ['It leaves your listings for good.'] : CONSEQUENCES,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isConfirmed) runDeletion(listing.id, `${upperFirst(noun)} deleted`);
+  };
+
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={`Delete ${name}`}
+      loading={deletion.isPending}
+      onPress={gateAction(handlePress)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import contract from '../api/contract.json';
+import { MESSAGES_BY_REASON } from './errorMessages';
+import {
+  createIntegerRule,
+  createMoneyRule,
+  createRequiredRule,
+  createTextRule,
+  createZipRule,
+} from './fieldRules';
+import { formatMoneyInput, formatNumber } from './formatters';
+
+const LIMITS = contract.FacilityChanges;
+
+export const FACILITY_RULES = {
+  label: createTextRule({ ...LIMITS.label, required: 'Name this barn' }),
+  zip: createZipRule(),
+  capacityHead: createIntegerRule({ ...contract.HeadCount, required: 'Enter the capacity' }),
+  availableFrom: createRequiredRule('Choose the day it opens'),
+  barnType: createRequiredRule('Choose a barn type'),
+  streetPrivate: createTextRule(LIMITS.streetPrivate),
+  askingRateCents: createMoneyRule(LIMITS.askingRateCents),
+  notes: createTextRule(contract.Notes),
+};
+
+export function validateFacility({ availableFrom, availableUntil }) {
+  if (availableUntil !== null && availableUntil < availableFrom) {
+    return { availableUntil: MESSAGES_BY_REASON.date_order };
+  }
+  return undefined;
+}
+
+/** The editor's values for `facility`, or for a new one when it is undefined. */
+export function getFacilityFormValues(facility) {
+  return {
+    label: facility?.label ?? '',
+    zip: facility?.zip ?? '',
+    capacityHead: facility ? formatNumber(facility.capacityHead) : '',
+    availableFrom: facility?.availableFrom ?? null,
+    barnType: facility?.barnType ?? null,
+    availableUntil: facility?.availableUntil ?? null,
+    askingRateCents: formatMoneyInput(facility?.askingRateCents),
+    rateIncludes: facility?.rateIncludes ?? [],
+    ventilation: facility?.ventilation ?? null,
+    feeding: facility?.feeding ?? null,
+    biosecurity: facility?.biosecurity ?? [],
+    streetPrivate: facility?.streetPrivate ?? '',
+    notes: facility?.notes ?? '',
+  };
+}
