@@ -13,7 +13,11 @@ const { HOST = '0.0.0.0', PORT = '4000' } = process.env;
 const { result } = concurrently(
   [
     { command: 'node dev/index.js', cwd: 'server', env: { HOST, PORT } },
-    { command: 'expo start dev', env: { EXPO_PUBLIC_DEV_API_PORT: PORT } },
+    {
+      command: 'expo start dev',
+      // dev/package.json lists no dependencies, so Expo's online check of them has nothing to do.
+      env: { EXPO_PUBLIC_DEV_API_PORT: PORT, EXPO_NO_DEPENDENCY_VALIDATION: '1' },
+    },
   ],
   // Expo shows its QR code and takes key commands only when it has the terminal itself.
   { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },

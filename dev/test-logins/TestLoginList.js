@@ -10,7 +10,13 @@ import { COLORS, SHADOWS } from '../../src/theme';
 import { listTestLogins, readSignInCode } from './devServer';
 
 // The app's own client is provided further down the tree, and its cache is persisted.
-const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+const queryClient = new QueryClient({
+  // The dev server is local, so it is reachable without an internet connection.
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
 
 // These are the steps that a member takes, so the server needs no bypass.
 async function signInWithMailedCode(apiUrl, email) {
