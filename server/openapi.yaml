@@ -1678,7 +1678,7 @@ components:
         targetWeightLb: { $ref: '#/components/schemas/WeightLb' }
         startDate: { $ref: '#/components/schemas/Date' }
         durationWeeks: { type: integer }
-        endDate: { $ref: '#/components/schemas/Date' }
+        endDate: { type: string, format: date }
         latPublic: { $ref: '#/components/schemas/Latitude' }
         lngPublic: { $ref: '#/components/schemas/Longitude' }
         areaName: { type: string }
