@@ -2005,7 +2005,9 @@ components:
           items: { $ref: '#/components/schemas/DealStatus' }
         readOnlyReason: { $ref: '#/components/schemas/ReadOnlyReason' }
         lastMessage:
-          { nullable: true, type: object, allOf: [{ $ref: '#/components/schemas/Message' }] }
+          anyOf:
+            - { $ref: '#/components/schemas/Message' }
+            - { type: object, nullable: true, enum: [null] }
         lastMessageAt: { $ref: '#/components/schemas/Instant' }
         unread: { type: object, additionalProperties: { type: integer } }
         lastReadSequence:
