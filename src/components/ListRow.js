@@ -33,9 +33,7 @@ export default function ListRow({
         <View style={styles.header}>
           {avatarName && <Avatar name={avatarName} />}
           <View style={styles.titles}>
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
+            <Text variant="strong">{title}</Text>
             {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           </View>
           {figure ? (

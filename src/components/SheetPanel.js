@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { COLORS, RADII, SPACING } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -34,14 +34,7 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets();
   const maxHeight = areaHeight && areaHeight - insets.top - HANDLE_HEIGHT - SPACING.md;
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <>
@@ -51,6 +44,8 @@ export default function SheetPanel({
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         // Only the handle drags the sheet: sliders and the body need their own gestures.
         enableContentPanningGesture={false}
         animationConfigs={ANIMATION_CONFIG}
@@ -102,7 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
   titles: { flex: 1 },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },

@@ -28,7 +28,7 @@ export default function StatusBanners({
           tone="blue"
           icon="account-clock-outline"
           title="Awaiting verification"
-          message="We'll email you once a moderator approves you. Until then, see the map and prices."
+          message="We'll email you when you're approved."
           style={style}
         />
       )}

@@ -14,6 +14,6 @@ export default function TabHeader({ title, actions }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
+  row: { flexWrap: 'wrap', alignContent: 'center' },
   title: { flexGrow: 1 },
 });

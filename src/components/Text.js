@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { COLORS, TYPOGRAPHY } from '../theme';
 
 const SECONDARY_VARIANTS = ['caption', 'small'];
@@ -10,8 +10,18 @@ export default function Text({ variant = 'body', color, align, style, ...textPro
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[TYPOGRAPHY[variant], { color: color ?? defaultColor, textAlign: align }, style]}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { color: color ?? defaultColor, textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Lets one long word, such as an email address, break inside a row.
+  text: { minWidth: 0 },
+});

@@ -84,10 +84,11 @@ it('shows invalid_code under the code', async () => {
   expect(await screen.findByRole('alert', { name: /wrong or has expired/ })).toBeOnTheScreen();
 });
 
-it('disables resending during the first 30 s', async () => {
+it('offers no new code during the first 30 s', async () => {
   await renderCodeStep();
 
-  expect(await screen.findByRole('button', { name: /New code in/ })).toBeDisabled();
+  expect(await screen.findByText(/ask for a new code in \d+ s/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 });
 
 it('requests a second code after 30 s', async () => {

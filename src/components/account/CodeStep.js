@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useRequestSignInCode, useSignIn } from '../../hooks/useSignIn';
 import { showErrorToast, showToast } from '../../store/toastStore';
-import { TYPOGRAPHY } from '../../theme';
+import { SPACING, TYPOGRAPHY } from '../../theme';
 import { createRule } from '../../utils/fieldRules';
 import { parseSignInCode } from '../../utils/parsers';
 import Button from '../Button';
 import SubmitActions from '../forms/SubmitActions';
 import TextField from '../forms/TextField';
+import Text from '../Text';
 import SignInCard from './SignInCard';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -24,6 +26,7 @@ export default function CodeStep({ email, onChangeEmail }) {
     errorFields: { invalid_code: 'code' },
     onSubmit: ({ code }) => signIn({ email, code }),
   });
+  useHardwareBack(onChangeEmail);
 
   const handleResend = () =>
     codeRequest.mutate(email, {
@@ -54,14 +57,19 @@ export default function CodeStep({ email, onChangeEmail }) {
       />
       <SubmitActions form={form} label="Sign in" />
       <View>
-        <Button
-          compact
-          variant="text"
-          label={remainingSeconds > 0 ? `New code in ${remainingSeconds} s` : 'Send a new code'}
-          disabled={remainingSeconds > 0}
-          loading={codeRequest.isPending}
-          onPress={handleResend}
-        />
+        {remainingSeconds > 0 ? (
+          <Text variant="caption" align="center" style={styles.countdown}>
+            You can ask for a new code in {remainingSeconds} s
+          </Text>
+        ) : (
+          <Button
+            compact
+            variant="text"
+            label="Send a new code"
+            loading={codeRequest.isPending}
+            onPress={handleResend}
+          />
+        )}
         <Button compact variant="text" label="Use a different email" onPress={onChangeEmail} />
       </View>
     </SignInCard>
@@ -69,6 +77,7 @@ export default function CodeStep({ email, onChangeEmail }) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.md + 2 },
   code: {
     fontSize: TYPOGRAPHY.title.fontSize,
     fontWeight: '700',

@@ -50,7 +50,8 @@ export default function ApplicantCard({ user }) {
       </ButtonRow>
       <ReasonSheet
         visible={isRejecting}
-        title={`Reject ${user.realName}?`}
+        title="Reject this applicant?"
+        subtitle={user.realName}
         presets={REJECTION_PRESETS}
         hint="They read this, and can correct their details and apply again."
         submitLabel="Reject application"

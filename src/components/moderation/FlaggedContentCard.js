@@ -97,8 +97,8 @@ export default function FlaggedContentCard({ content }) {
       )}
       <ReasonSheet
         visible={isSuspending}
-        title={`Suspend ${author.pseudonym}?`}
-        subtitle="Their listings disappear and their active deals are cancelled."
+        title="Suspend this member?"
+        subtitle={`${author.pseudonym} loses access, and their active deals are cancelled.`}
         presets={SUSPENSION_PRESETS}
         hint="They read this. You can lift the suspension later."
         submitLabel="Suspend member"
