@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { createAlertRouter } from './alerts/routes.js';
 import { createAuthRouter } from './auth/routes.js';
 import { createBlockRouter } from './blocks/routes.js';
+import { createClassifiedRouter } from './classifieds/routes.js';
 import { API_BASE_PATH } from './contract.js';
 import { createConversationRouter } from './conversations/routes.js';
 import { ApiError } from './errors.js';
@@ -15,6 +16,8 @@ import { createListingSummaryRouter } from './listings/routes.js';
 import { createMapPinRouter } from './map-pins/routes.js';
 import { createMatchingRouter } from './matching/routes.js';
 import { createModerationRouter } from './moderation/routes.js';
+import { createPhotoRouter } from './photos/routes.js';
+import { createPriceRouter } from './prices/routes.js';
 import { createProfileRouter } from './profiles/routes.js';
 import { createWantedPostRouter } from './wanted-posts/routes.js';
 
@@ -38,6 +41,9 @@ const ROUTER_FACTORIES = [
   createMapPinRouter,
   createConversationRouter,
   createAlertRouter,
+  createClassifiedRouter,
+  createPhotoRouter,
+  createPriceRouter,
   createBlockRouter,
   createModerationRouter,
 ];

@@ -4,12 +4,14 @@ import { deleteExpiredCredentials } from './auth/queries.js';
 import { deleteExpiredIdempotencyKeys } from './http/idempotency.js';
 import { deliverDueMail } from './notifications/mail-queue.js';
 import { enqueueUnreadMail } from './notifications/unread-mail.js';
+import { deleteUnreferencedPhotos } from './photos/service.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 const JOBS = [
   { run: runAlertJobs, intervalMs: SECOND_MS },
   { run: deliverDueMail, intervalMs: SECOND_MS },
   { run: enqueueUnreadMail, intervalMs: MINUTE_MS },
+  { run: deleteUnreferencedPhotos, intervalMs: MINUTE_MS },
   { run: deleteExpiredCredentials, intervalMs: HOUR_MS },
   { run: deleteExpiredIdempotencyKeys, intervalMs: HOUR_MS },
 ];

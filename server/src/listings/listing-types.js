@@ -24,6 +24,12 @@ export const LISTING_TYPES = {
     statusesByStrength: ['open', 'reserved', 'under_contract', 'closed'],
     summarize: ({ areaName, headCount }) => ({ areaName, headCount }),
   },
+  classified: {
+    table: 'classifieds',
+    authorAccess: 'verified',
+    viewerAccess: 'verified',
+    summarize: ({ areaName, title }) => ({ areaName, title }),
+  },
 };
 
 export const DEAL_LISTING_TYPES = ['facility', 'wanted'];

@@ -1,4 +1,5 @@
 import pick from 'lodash-es/pick.js';
+import { serializePublicClassified } from '../classifieds/serializers.js';
 import { findMessage } from '../conversations/message-queries.js';
 import { serializeMessage } from '../conversations/serializers.js';
 import { serializePublicFacility } from '../facilities/serializers.js';
@@ -11,6 +12,7 @@ import { listOpenFlagReasons } from './flag-queries.js';
 const CONTENT_SERIALIZERS = {
   facility: (facility) => ({ facility: serializePublicFacility(facility) }),
   wanted: (wantedPost) => ({ wantedPost: serializePublicWantedPost(wantedPost) }),
+  classified: (classified) => ({ classified: serializePublicClassified(classified) }),
   message: (message) => ({ message: serializeMessage(message) }),
 };
 

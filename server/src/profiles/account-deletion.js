@@ -1,5 +1,6 @@
 import { endUserConversations } from '../conversations/closing.js';
 import { deleteAuthorListings } from '../listings/service.js';
+import { deleteUploaderPhotos } from '../photos/service.js';
 import { disconnectUser } from '../realtime/rooms.js';
 
 const ERASE_STATEMENTS = [
@@ -27,5 +28,6 @@ export function deleteAccount(context, user) {
     endUserConversations(context, user.id);
     for (const sql of ERASE_STATEMENTS) database.run(sql, { id: user.id });
     disconnectUser(context, user.id);
+    deleteUploaderPhotos(context, user);
   });
 }
