@@ -1,8 +1,10 @@
 import { runAlertJobs } from '../../src/alerts/jobs.js';
+import { seedClassifieds } from './classifieds.js';
 import { seedConversations } from './conversations.js';
 import { seedMarket } from './market.js';
 import { seedMember } from './members.js';
 import { seedOwnListings } from './own-listings.js';
+import { seedPrices } from './prices.js';
 import { createRandom } from './random.js';
 import { TEST_LOGINS } from './test-logins.js';
 import { rewindContext } from './timeline.js';
@@ -28,6 +30,8 @@ export async function seedDatabase(context, { includeMarket }) {
   database.run('DELETE FROM alert_jobs');
   const listingIds = seedOwnListings(context, logins);
   seedConversations(context, logins, listingIds, members);
+  await seedClassifieds(context, logins, members);
+  seedPrices(context, random, members);
   await runAlertJobs(context);
 
   // The inbox starts empty.
