@@ -1,0 +1,51 @@
+import { getOpenConversationId } from '../store/realtimeStore';
+import { createAlertNotification, createMessageNotification } from '../utils/notifications';
+import {
+  restartQueries,
+  storeConversation,
+  storeMessage,
+  UNREAD_COUNTS_KEY,
+} from './conversationCache';
+import { invalidateResources } from './queryClient';
+
+const LIVE_RESOURCE_NAMES = ['conversations', 'messages', 'unread-counts', 'alerts'];
+
+/** A deal's status decides its listing's status, and so what a search finds. */
+export function invalidateDealResources() {
+  invalidateResources('facilities', 'wanted-posts', 'matches', 'map-pins');
+}
+
+/** Keeps the query cache current from the server's events, and passes on what deserves a notification. */
+export function subscribeToServerEvents(socket, { userId, showNotification }) {
+  // The server does not replay the events that it sent while the socket was down.
+  socket.on('connect', () => {
+    restartQueries({ predicate: ({ queryKey }) => LIVE_RESOURCE_NAMES.includes(queryKey[0]) });
+  });
+
+  socket.on('message:new', ({ message, conversation }) => {
+    storeMessage(message);
+    storeConversation(conversation);
+    if (message.senderId === userId || conversation.id === getOpenConversationId()) return;
+    restartQueries({ queryKey: UNREAD_COUNTS_KEY });
+    showNotification(createMessageNotification(message));
+  });
+
+  socket.on('status:change', ({ conversation }) => {
+    storeConversation(conversation);
+    invalidateDealResources();
+    // A contract changes `allowedDealStatuses` in the listing's other threads, which get no event.
+    if (conversation.isAuthor) invalidateResources('conversations');
+  });
+
+  socket.on('identity:shared', ({ conversation }) => storeConversation(conversation));
+
+  socket.on('read', ({ userId: readerId, conversation }) => {
+    storeConversation(conversation);
+    if (readerId === userId) restartQueries({ queryKey: UNREAD_COUNTS_KEY });
+  });
+
+  socket.on('alert:new', ({ alert }) => {
+    invalidateResources('alerts', 'unread-counts', 'matches', 'map-pins');
+    showNotification(createAlertNotification(alert));
+  });
+}
