@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
+import ActionBar from '../ActionBar';
+import InputBox from '../forms/InputBox';
+import IconButton from '../IconButton';
+import Text from '../Text';
+
+const MAX_VISIBLE_LINE_COUNT = 4;
+
+export default function Composer({ conversationId, onSend }) {
+  const { text, error, changeText, sendDraft } = useMessageDraft(conversationId);
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleSend = async () => {
+    await sendDraft();
+    onSend();
+  };
+
+  return (
+    <ActionBar>
+      {error && (
+        <Text role="alert" variant="caption" color={COLORS.dangerText}>
+          {error}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <InputBox isFocused={isFocused} isInvalid={Boolean(error)} style={styles.box}>
+          <TextInput
+            multiline
+            aria-label="Message"
+            placeholder="Message"
+            placeholderTextColor={COLORS.placeholder}
+            maxFontSizeMultiplier={2}
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+          />
+        </InputBox>
+        <IconButton
+          variant="primary"
+          icon="send"
+          label="Send"
+          onPress={handleSend}
+          style={styles.sendButton}
+        />
+      </View>
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  box: { flex: 1, borderRadius: RADII.sheet },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    maxHeight: TYPOGRAPHY.body.lineHeight * MAX_VISIBLE_LINE_COUNT + SPACING.md * 2,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: COLORS.text,
+    // InputBox draws the focus ring.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  sendButton: { width: SIZES.control, height: SIZES.control },
+});

@@ -1,0 +1,87 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMessageHistory } from '../../hooks/useMessageHistory';
+import { useUnsentMessages } from '../../hooks/useOutbox';
+import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { useUserId } from '../../store/sessionStore';
+import { SPACING } from '../../theme';
+import { buildTimeline } from '../../utils/timeline';
+import FlagSheet from '../moderation/FlagSheet';
+import Screen from '../Screen';
+import ChatHeader from './ChatHeader';
+import DealBar from './DealBar';
+import MessageList from './MessageList';
+import MessageSkeleton from './MessageSkeleton';
+import ThreadFooter from './ThreadFooter';
+
+const OFFLINE_MESSAGE = "You're offline. Messages send when you reconnect.";
+
+export default function Thread({ conversation }) {
+  const insets = useSafeAreaInsets();
+  const userId = useUserId();
+  const { history, hasOlder, isOlderError, loadOlder } = useMessageHistory(conversation);
+  const unsentMessages = useUnsentMessages(conversation.id);
+  const listRef = useRef(null);
+  const [flagTarget, setFlagTarget] = useState(null);
+  useReadReceipts(conversation, history);
+
+  const rows = useMemo(
+    () => history && buildTimeline({ conversation, history, unsentMessages, userId }),
+    [conversation, history, unsentMessages, userId],
+  );
+  const flaggableMessage = history?.messages.findLast(
+    ({ kind, senderId, isRemoved }) => kind === 'text' && senderId !== userId && !isRemoved,
+  );
+
+  const handleFlagMessage = useCallback(
+    (messageId) => setFlagTarget({ targetType: 'message', targetId: messageId }),
+    [],
+  );
+  const handleSend = () => listRef.current?.scrollToEnd({ animated: false });
+
+  const header = (
+    <>
+      <ChatHeader
+        conversation={conversation}
+        flaggableMessage={flaggableMessage}
+        onFlag={setFlagTarget}
+      />
+      {conversation.listingType !== 'classified' && <DealBar conversation={conversation} />}
+    </>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so the footer's inset slides behind it.
+      keyboardVerticalOffset={Math.min(SPACING.md - insets.bottom, 0)}
+      style={styles.screen}
+    >
+      <Screen
+        header={header}
+        footer={<ThreadFooter conversation={conversation} onSend={handleSend} />}
+        offlineMessage={conversation.readOnlyReason ? undefined : OFFLINE_MESSAGE}
+      >
+        {rows ? (
+          <MessageList
+            ref={listRef}
+            rows={rows}
+            hasOlder={hasOlder}
+            isOlderError={isOlderError}
+            onLoadOlder={loadOlder}
+            onFlag={handleFlagMessage}
+          />
+        ) : (
+          <MessageSkeleton />
+        )}
+      </Screen>
+      {flagTarget && <FlagSheet visible {...flagTarget} onClose={() => setFlagTarget(null)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
