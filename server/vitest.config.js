@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/global-setup.js',
+    setupFiles: 'test/support/matchers.js',
     // Every test has its own server and database, so files can share the loaded modules.
     isolate: false,
     testTimeout: 60_000,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time.js';
 import { createUser } from '../support/factories.js';
+import { dumpTables } from '../support/tables.js';
 import { startTestServer } from '../support/test-server.js';
 
 const EMAIL = 'grower@example.com';
@@ -88,5 +89,50 @@ describe('sign-in codes', () => {
     const response = await server.post('/auth/codes', { email: EMAIL });
 
     expect(response.body.error.code).toBe('mail_unavailable');
+  });
+
+  it('keeps the previous code valid when a new one cannot be mailed', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+    server.mailbox.isDown = true;
+    await server.post('/auth/codes', { email: EMAIL }).expect(503);
+
+    expect((await submitCode(server, code)).status).toBe(201);
+  });
+
+  it("refuses another address's code", async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+
+    const response = await server.post('/auth/sessions', { email: 'other@example.com', code });
+
+    expect(response).toBeApiError(401, 'invalid_code');
+  });
+
+  it('answers alike for a known and an unknown address', async () => {
+    const server = await startTestServer();
+    const { email } = createUser(server);
+
+    const known = await server.post('/auth/codes', { email });
+    const unknown = await server.post('/auth/codes', { email: EMAIL });
+
+    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+  });
+
+  it('stores neither the code nor the address', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+
+    const [row] = dumpTables(server.context.database).sign_in_codes;
+
+    expect(Object.values(row)).not.toContain(code);
+    expect(Object.values(row)).not.toContain(EMAIL);
+  });
+
+  it('writes no other six-digit run in the mail', async () => {
+    const server = await startTestServer();
+    const code = await requestCode(server);
+
+    expect(server.mailbox.listMail(EMAIL)[0].text.match(/\d{6,}/g)).toEqual([code]);
   });
 });
