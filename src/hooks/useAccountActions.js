@@ -3,7 +3,10 @@ import { revokeSession } from '../api/auth';
 import { deleteProfile } from '../api/profile';
 import { endSession } from '../api/sessionLifecycle';
 import { requestConfirmation } from '../store/confirmationStore';
+import { clearOutbox, getUnsentMessageCount, restoreOutbox } from '../store/outboxStore';
+import { useUserId } from '../store/sessionStore';
 import { showErrorToast, showToast } from '../store/toastStore';
+import { formatCount } from '../utils/formatters';
 import { useActionGate } from './useActionGate';
 
 const DELETE_CONFIRMATION = {
@@ -19,29 +22,49 @@ const DELETE_CONFIRMATION = {
   destructive: true,
 };
 
+function getSignOutConfirmation(unsentMessageCount) {
+  const confirmation = { icon: 'logout', title: 'Sign out?', confirmLabel: 'Sign out' };
+  if (unsentMessageCount === 0) {
+    return { ...confirmation, message: "You'll need a new emailed code to sign back in." };
+  }
+  const unsentMessages = formatCount(unsentMessageCount, 'unsent message');
+  return {
+    ...confirmation,
+    message: `Signing out deletes ${unsentMessages} from this phone.`,
+    destructive: true,
+  };
+}
+
+// A refused refresh calls endSession alone, so that the outbox waits for the same user's return.
+async function eraseUserData(userId) {
+  await endSession();
+  await clearOutbox(userId);
+}
+
 export function useSignOut() {
+  const userId = useUserId();
   // Signing out works without a signal too: the tokens then only leave this phone.
-  const { mutate, isPending } = useMutation({ mutationFn: revokeSession, onSettled: endSession });
+  const { mutate, isPending } = useMutation({
+    mutationFn: revokeSession,
+    onSettled: () => eraseUserData(userId),
+  });
 
   const signOut = async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'logout',
-      title: 'Sign out?',
-      message: "You'll need a new emailed code to sign back in.",
-      confirmLabel: 'Sign out',
-    });
-    if (isConfirmed) mutate();
+    // Only the member routes load the outbox, and a rejected account signs out without them.
+    await restoreOutbox(userId);
+    if (await requestConfirmation(getSignOutConfirmation(getUnsentMessageCount(userId)))) mutate();
   };
 
   return { signOut, isSigningOut: isPending };
 }
 
 export function useDeleteAccount() {
+  const userId = useUserId();
   const { gateAction } = useActionGate({ requiresVerification: false });
   const { mutate, isPending } = useMutation({
     mutationFn: deleteProfile,
     onSuccess: async () => {
-      await endSession();
+      await eraseUserData(userId);
       showToast('Your account was deleted');
     },
     onError: showErrorToast,
