@@ -1,3 +1,4 @@
+import capitalize from 'lodash/capitalize';
 import { getToday } from './dates';
 import {
   formatDate,
@@ -6,6 +7,7 @@ import {
   formatWholeDollars,
   joinDetails,
 } from './formatters';
+import { LABELS } from './labels';
 
 /** "Open now", "Open Mar 1" or "Ended Jan 3". */
 export function formatOpening({ availableFrom, availableUntil }) {
@@ -42,4 +44,11 @@ export function formatCostComparison({ estimatedCostCents, stateMedianRateCents,
     estimatedCostCents && `About ${formatWholeDollars(estimatedCostCents)} for your dates`,
     stateMedianRateCents && `${state} median ${formatWholeDollars(stateMedianRateCents)} / space`,
   );
+}
+
+/** "Chores, utilities and manure handling", or "" when the rate includes nothing. */
+export function formatRateInclusions(rateIncludes) {
+  const labels = rateIncludes.map((inclusion) => LABELS.RateInclusion[inclusion]);
+  const lastLabel = labels.pop() ?? '';
+  return capitalize(labels.length > 0 ? `${labels.join(', ')} and ${lastLabel}` : lastLabel);
 }

@@ -20,7 +20,8 @@ function getBadges(facility, statusBadge) {
 
 /**
  * A facility's row. Without `onPress` it opens the detail screen, which receives the center, dates,
- * head count and `wantedPostId` of `search`. Other props override those of the ListRow.
+ * head count and `wantedPostId` of `search`. `onPress={null}` makes it static. Other props override
+ * those of the ListRow.
  */
 export default function FacilityCard({ facility, search, onPress, badges, ...rowProps }) {
   const openFacility = useOpenFacility(search);
@@ -39,7 +40,7 @@ export default function FacilityCard({ facility, search, onPress, badges, ...row
       figure={formatNumber(facility.capacityHead)}
       figureCaption="head"
       badges={[facility.isOwn && OWN_BADGE, ...(badges ?? getBadges(facility, statusBadge))]}
-      onPress={onPress ?? (() => openFacility(facility))}
+      onPress={onPress === undefined ? () => openFacility(facility) : onPress}
       {...rowProps}
     />
   );

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import ActionBar from '../../../../src/components/ActionBar';
+import BackButton from '../../../../src/components/BackButton';
+import BackHeader from '../../../../src/components/BackHeader';
+import Button from '../../../../src/components/Button';
+import StartConversationButton from '../../../../src/components/conversations/StartConversationButton';
+import FacilityDetails from '../../../../src/components/facilities/FacilityDetails';
+import ApproximateAreaMap from '../../../../src/components/listing-detail/ApproximateAreaMap';
+import FlagButton from '../../../../src/components/moderation/FlagButton';
+import QueryState from '../../../../src/components/QueryState';
+import Screen from '../../../../src/components/Screen';
+import ScrollBody from '../../../../src/components/ScrollBody';
+import StatusBanners from '../../../../src/components/StatusBanners';
+import { useFacility } from '../../../../src/hooks/useFacility';
+import { useOpenEditor } from '../../../../src/hooks/useOpenEditor';
+import { parseSearchParams } from '../../../../src/utils/searchCriteria';
+
+const WITHDRAWN_STATUSES = [403, 404];
+
+export default function FacilityDetailScreen() {
+  const { id, wantedPostId, ...params } = useLocalSearchParams();
+  const search = parseSearchParams(params);
+  const query = useFacility(id, search);
+  const openEditor = useOpenEditor('facility', id);
+  const facility = query.data;
+
+  if (!facility || WITHDRAWN_STATUSES.includes(query.error?.status)) {
+    return (
+      <Screen header={<BackHeader title="Barn" />}>
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
+
+  const footer = !facility.isRemoved && (
+    <ActionBar>
+      {facility.isOwn ? (
+        <Button icon="pencil-outline" label="Edit" onPress={openEditor} />
+      ) : (
+        <StartConversationButton
+          listingType="facility"
+          listing={facility}
+          wantedPostId={wantedPostId}
+        />
+      )}
+    </ActionBar>
+  );
+
+  return (
+    <Screen fullBleed footer={footer}>
+      <ApproximateAreaMap listing={facility}>
+        <BackButton variant="floating" />
+        {!facility.isOwn && <FlagButton targetType="facility" targetId={id} variant="floating" />}
+      </ApproximateAreaMap>
+      <StatusBanners />
+      <ScrollBody onRefresh={query.refetch}>
+        <FacilityDetails facility={facility} search={search} />
+      </ScrollBody>
+    </Screen>
+  );
+}

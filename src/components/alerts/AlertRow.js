@@ -1,0 +1,46 @@
+import upperFirst from 'lodash/upperFirst';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme';
+import { formatDaysAgo, formatNumber, formatTown } from '../../utils/formatters';
+import Badge from '../Badge';
+import FacilityCard from '../facilities/FacilityCard';
+import Text from '../Text';
+import WantedPostCard from '../wanted-posts/WantedPostCard';
+
+function formatReason({ savedSearch, ownWantedPost, ownFacility }) {
+  if (ownFacility) return `Fits your barn ${ownFacility.label}`;
+  if (ownWantedPost)
+    return `Fits your Wanted post for ${formatNumber(ownWantedPost.headCount)} head`;
+  const { headCount, center } = savedSearch;
+  return `Fits your search for ${formatNumber(headCount)} head near ${formatTown(center)}`;
+}
+
+export default function AlertRow({ alert }) {
+  const { facility, wantedPost, savedSearch, ownWantedPost, ownFacility } = alert;
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.header}>
+        {!alert.isRead && <Badge label="New" tone="green" icon="bell-ring-outline" />}
+        <Text variant="label" style={styles.reason}>
+          {formatReason(alert)}
+        </Text>
+        <Text variant="small">{upperFirst(formatDaysAgo(alert.createdAt))}</Text>
+      </View>
+      {facility ? (
+        <FacilityCard
+          facility={facility}
+          search={savedSearch ?? { ...ownWantedPost, wantedPostId: ownWantedPost.id }}
+        />
+      ) : (
+        <WantedPostCard wantedPost={wantedPost} centerZip={ownFacility.zip} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  reason: { flex: 1 },
+});
