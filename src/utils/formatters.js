@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseCalendarDate } from './dates';
 
@@ -58,7 +59,12 @@ export function formatDate(calendarDate) {
 /** "Mar 8 – Jul 5", "Mar 1 – open-ended", "through Jul 5" or "any dates". */
 export function formatDateRange(startDate, endDate) {
   if (!startDate) return endDate ? `through ${formatDate(endDate)}` : 'any dates';
-  return `${formatDate(startDate)} – ${endDate ? formatDate(endDate) : 'open-ended'}`;
+  if (!endDate) return `${formatDate(startDate)} – open-ended`;
+
+  // A year on the end date alone would read as the year of both dates.
+  const isOneYear = isSameYear(parseCalendarDate(startDate), parseCalendarDate(endDate));
+  const formatDay = isOneYear ? formatDate : formatFullDate;
+  return `${formatDay(startDate)} – ${formatDay(endDate)}`;
 }
 
 /** "Mar 2027", from `YYYY-MM`. */

@@ -27,7 +27,7 @@ it.each([
 
 it.each([
   ['2027-03-08', '2027-07-05', 'Mar 8 – Jul 5'],
-  ['2027-11-01', '2028-02-29', 'Nov 1 – Feb 29, 2028'],
+  ['2027-11-01', '2028-02-29', 'Nov 1, 2027 – Feb 29, 2028'],
   ['2027-03-01', null, 'Mar 1 – open-ended'],
   [null, null, 'any dates'],
 ])('formats the range from %j to %j as %j', (startDate, endDate, expectedText) => {
