@@ -3,22 +3,22 @@ import { useEffect, useRef } from 'react';
 import { getWeightSuggestions } from '../utils/wantedPostForm';
 
 const WEIGHT_FIELD_NAMES = ['entryWeightLb', 'targetWeightLb'];
+const EMPTY_INPUTS = { barnTypes: [], durationWeeks: '' };
 
 /**
- * Fills the Wanted form's barn types and duration as the weights are typed. A field is filled only
- * while it is empty or holds the last suggestion, so the member's own entry is never replaced.
+ * Fills the Wanted form's barn types and duration as the weights are typed. A field that was
+ * prefilled, or that the member changed, no longer holds the last suggestion and is left alone.
  */
-export function useWeightSuggestions({ subscribe, getValues, setValue, clearErrors }) {
-  const lastSuggestionsRef = useRef({});
+export function useWeightSuggestions({ subscribe, setValue, clearErrors }, { enabled }) {
+  const lastSuggestionsRef = useRef({ ...EMPTY_INPUTS });
 
   useEffect(() => {
+    if (!enabled) return undefined;
+
     const applySuggestions = ({ name: changedName, values }) => {
       if (!WEIGHT_FIELD_NAMES.includes(changedName)) return;
       for (const [name, suggestion] of Object.entries(getWeightSuggestions(values) ?? {})) {
-        const input = getValues(name);
-        const isReplaceable =
-          input.length === 0 || isEqual(input, lastSuggestionsRef.current[name]);
-        if (!isReplaceable) continue;
+        if (!isEqual(values[name], lastSuggestionsRef.current[name])) continue;
         lastSuggestionsRef.current[name] = suggestion;
         setValue(name, suggestion);
         clearErrors(name);
@@ -26,5 +26,5 @@ export function useWeightSuggestions({ subscribe, getValues, setValue, clearErro
     };
 
     return subscribe({ formState: { values: true }, callback: applySuggestions });
-  }, [subscribe, getValues, setValue, clearErrors]);
+  }, [enabled, subscribe, setValue, clearErrors]);
 }

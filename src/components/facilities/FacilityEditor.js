@@ -43,7 +43,7 @@ export default function FacilityEditor({ facility }) {
         name="label"
         label="Barn name"
         placeholder="Such as Home north"
-        hint="Private. Only you see this name."
+        hint="Private: only you see this"
         autoComplete="off"
       />
       <FieldRow>

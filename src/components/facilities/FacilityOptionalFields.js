@@ -29,13 +29,14 @@ export default function FacilityOptionalFields({ form }) {
         label="Available until"
         placeholder="No end date"
         minimumDate={availableFrom > today ? availableFrom : today}
-        clearable
+        optional
       />
       <MoneyField
         form={form}
         name="askingRateCents"
         label="Asking rate"
         unit="per space per year"
+        optional
       />
       <ChipField
         form={form}
@@ -43,6 +44,7 @@ export default function FacilityOptionalFields({ form }) {
         label="Rate includes"
         options={getOptions('RateInclusion')}
         multiple
+        optional
       />
       <ChipField
         form={form}
@@ -64,6 +66,7 @@ export default function FacilityOptionalFields({ form }) {
         label="Biosecurity"
         options={getOptions('BiosecurityTag')}
         multiple
+        optional
       />
       <TextField
         form={form}
@@ -72,6 +75,7 @@ export default function FacilityOptionalFields({ form }) {
         hint="Private. Never shown to anyone else, even in a chat."
         autoComplete="street-address"
         autoCapitalize="words"
+        optional
       />
       <TextField
         form={form}
@@ -80,6 +84,7 @@ export default function FacilityOptionalFields({ form }) {
         placeholder="Rooms, load-out, washing between groups"
         hint="Producers see this. Leave out your name, address and phone."
         multiline
+        optional
       />
     </OptionalSection>
   );

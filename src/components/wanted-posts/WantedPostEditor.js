@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useWatch } from 'react-hook-form';
-import contract from '../../api/contract.json';
 import { useListingForm } from '../../hooks/useListingForm';
 import { useWeightSuggestions } from '../../hooks/useWeightSuggestions';
 import { showToast } from '../../store/toastStore';
 import { getToday } from '../../utils/dates';
-import { formatCount, formatFullDate } from '../../utils/formatters';
+import { formatFullDate } from '../../utils/formatters';
 import { getOptions } from '../../utils/labels';
 import {
   getEndDate,
@@ -19,9 +18,9 @@ import DateField from '../forms/DateField';
 import FieldRow from '../forms/FieldRow';
 import FormScreen from '../forms/FormScreen';
 import IntegerField from '../forms/IntegerField';
-import SliderField from '../forms/SliderField';
 import TextField from '../forms/TextField';
 import ZipField from '../forms/ZipField';
+import RadiusField from '../search/RadiusField';
 
 function getEndDateHint(startDate, durationInput) {
   const { value: durationWeeks } = WANTED_POST_RULES.durationWeeks(durationInput);
@@ -54,7 +53,7 @@ export default function WantedPostEditor({ wantedPost, prefill, notice, onCreate
     control: form.control,
     name: ['startDate', 'durationWeeks'],
   });
-  useWeightSuggestions(form);
+  useWeightSuggestions(form, { enabled: !wantedPost });
 
   return (
     <FormScreen
@@ -81,20 +80,12 @@ export default function WantedPostEditor({ wantedPost, prefill, notice, onCreate
           hint={getEndDateHint(startDate, durationInput)}
         />
       </FieldRow>
-      <SliderField
-        form={form}
-        name="radiusMiles"
-        label="Radius"
-        minimum={contract.RadiusMiles.minimum}
-        maximum={contract.RadiusMiles.maximum}
-        step={5}
-        formatValue={(miles) => formatCount(miles, 'mile')}
-      />
+      <RadiusField form={form} />
       <ChipField
         form={form}
         name="barnTypes"
         label="Barn type"
-        hint="Suggested from the weights. With none chosen, any barn fits."
+        hint="Choose none to accept any type."
         options={getOptions('BarnType')}
         multiple
       />
