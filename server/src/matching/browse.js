@@ -1,5 +1,5 @@
-import { getMaxDistanceMiles, meetsRequirements } from './fit.js';
-import { compareNeighbors, isAfterKey, toNeighbor, toPageEntry } from './replica/listing-index.js';
+import { createRequirementCheck, getMaxDistanceMiles } from './fit.js';
+import { compareNeighbors, isAfterKey, toNeighbor, toPageEntry } from './replica/neighbors.js';
 
 export function isOpenWantedPost(wantedPost, today) {
   return wantedPost.isOnMarket && wantedPost.endDate >= today;
@@ -24,9 +24,10 @@ export function selectListings(market, { listingType, authorId, criteria, today 
   const index = listingType === 'facility' ? market.facilities : market.wantedPosts;
   if (authorId) return { index, isIncluded: (listing) => listing.authorId === authorId };
 
+  const meetsRequirements = createRequirementCheck(criteria, today);
   const isIncluded =
     listingType === 'facility'
-      ? (facility) => facility.isOnMarket && meetsRequirements(facility, criteria, today)
+      ? (facility) => facility.isOnMarket && meetsRequirements(facility)
       : (post) => isOpenWantedPost(post, today) && acceptsAnyBarnType(post, criteria);
   return { index, isIncluded };
 }

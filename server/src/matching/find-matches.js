@@ -1,13 +1,11 @@
 import { listCandidates } from './candidates.js';
 import { findCombinations } from './combinations/find-combinations.js';
-import { getCapacityRange } from './fit.js';
+import { getCapacityRange, isInRange } from './fit.js';
 import { findNearMatches } from './near-matches.js';
-import { compareNeighbors, isAfterKey, toPageEntry } from './replica/listing-index.js';
+import { compareNeighbors, isAfterKey, toPageEntry } from './replica/neighbors.js';
 import { listSuggestions } from './suggestions.js';
 
-/** The number of exact matches, and up to `page.limit` of them after `page.afterKey`. */
-export function findExactMatches({ facilities }, { criteria, today, page }) {
-  const matches = listCandidates(facilities, criteria, getCapacityRange(criteria), today);
+function pageExactMatches(matches, page) {
   return {
     exactMatchCount: matches.length,
     exactMatches: matches
@@ -18,27 +16,38 @@ export function findExactMatches({ facilities }, { criteria, today, page }) {
   };
 }
 
-/** Candidates are passed nearest first, so among equal spreads the nearer combination wins. */
-export function findCombinedMatches(facilities, criteria, today) {
+/** The number of exact matches, and up to `page.limit` of them after `page.afterKey`. */
+export function findExactMatches({ facilities }, { criteria, today, page }) {
+  const matches = listCandidates(facilities, criteria, getCapacityRange(criteria), today);
+  return pageExactMatches(matches, page);
+}
+
+export function findExactAndCombinedMatches({ facilities }, { criteria, today, page }) {
   const capacityRange = getCapacityRange(criteria);
-  const smallerCapacities = { min: 1, max: capacityRange.min - 1 };
-  const candidates = listCandidates(facilities, criteria, smallerCapacities, today)
-    .sort(compareNeighbors)
-    .map(({ listing }) => listing);
-  return findCombinations(candidates, capacityRange).map((sites) => sites.map(({ id }) => id));
+  const candidates = listCandidates(
+    facilities,
+    criteria,
+    { min: 1, max: capacityRange.max },
+    today,
+  );
+  const matches = candidates.filter(({ listing }) =>
+    isInRange(listing.capacityHead, capacityRange),
+  );
+  return {
+    ...pageExactMatches(matches, page),
+    combinedMatches: findCombinations(candidates, capacityRange).map((sites) =>
+      sites.map(({ id }) => id),
+    ),
+  };
 }
 
 /** The whole result of a search, with facilities as ids. */
 export function findMatches(market, { criteria, today, page }) {
-  const { facilities } = market;
-  const { exactMatchCount, exactMatches } = findExactMatches(market, { criteria, today, page });
-  const combinedMatches = findCombinedMatches(facilities, criteria, today);
-  const hasMatches = exactMatchCount > 0 || combinedMatches.length > 0;
+  const matches = findExactAndCombinedMatches(market, { criteria, today, page });
+  const isEmpty = matches.exactMatchCount === 0 && matches.combinedMatches.length === 0;
   return {
-    exactMatchCount,
-    exactMatches,
-    combinedMatches,
-    nearMatches: findNearMatches(facilities, criteria, today),
-    suggestions: hasMatches ? [] : listSuggestions(facilities, criteria, today),
+    ...matches,
+    nearMatches: findNearMatches(market.facilities, criteria, today),
+    suggestions: isEmpty ? listSuggestions(market.facilities, criteria, today) : [],
   };
 }

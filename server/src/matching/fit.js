@@ -46,32 +46,25 @@ export function getRequestedWindow({ startDate, endDate }) {
   return firstDate ? { startDate: firstDate, endDate: endDate ?? firstDate } : null;
 }
 
-export function coversDates({ availableFrom, availableUntil }, criteria, today) {
-  const window = getRequestedWindow(criteria);
-  const opensInTime = !window || availableFrom <= window.startDate;
-  return opensInTime && (!availableUntil || availableUntil >= (window?.endDate ?? today));
-}
-
-export function getMissingTags(facility, { biosecurity = [] }) {
-  return biosecurity.filter((tag) => !facility.biosecurity.includes(tag));
-}
-
-export function hasBarnType(facility, { barnTypes = [] }) {
+export function hasBarnType(facility, barnTypes) {
   return barnTypes.length === 0 || barnTypes.includes(facility.barnType);
 }
 
-/** Every criterion except the radius and the capacity. */
-export function meetsRequirements(facility, criteria, today) {
-  return (
-    hasBarnType(facility, criteria) &&
-    coversDates(facility, criteria, today) &&
-    getMissingTags(facility, criteria).length === 0
-  );
+/** Returns a test of a facility against every criterion except the radius and the capacity. */
+export function createRequirementCheck(criteria, today) {
+  const { biosecurity = [], barnTypes = [] } = criteria;
+  const window = getRequestedWindow(criteria);
+  const lastDate = window?.endDate ?? today;
+  return (facility) =>
+    (!window || facility.availableFrom <= window.startDate) &&
+    (!facility.availableUntil || facility.availableUntil >= lastDate) &&
+    hasBarnType(facility, barnTypes) &&
+    biosecurity.every((tag) => facility.biosecurity.includes(tag));
 }
 
 function isCandidate(facility, criteria, today) {
   return (
-    meetsRequirements(facility, criteria, today) &&
+    createRequirementCheck(criteria, today)(facility) &&
     isWithinRadius(getDistanceMiles(criteria, getPublicPoint(facility)), criteria)
   );
 }

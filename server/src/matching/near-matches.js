@@ -1,12 +1,6 @@
 import { addDaysToDate, countDaysBetween } from '../time.js';
-import {
-  getCapacityRange,
-  getMissingTags,
-  getRequestedWindow,
-  hasBarnType,
-  isWithinRadius,
-} from './fit.js';
-import { toNeighbor } from './replica/listing-index.js';
+import { getCapacityRange, getRequestedWindow, hasBarnType, isWithinRadius } from './fit.js';
+import { toNeighbor } from './replica/neighbors.js';
 
 const MAX_NEAR_MATCHES = 10;
 const MAX_MISSED_DAYS = 21;
@@ -14,32 +8,29 @@ const MAX_EXCESS_MILES = 25;
 const MIN_CAPACITY_PERCENT = 70;
 const MAX_CAPACITY_PERCENT = 200;
 
-function getLimits(criteria, today) {
+/** Returns a test of whether a facility meets or narrowly misses the capacity, type and dates. */
+function createLimitCheck(criteria, today) {
+  const { headCount, barnTypes = [] } = criteria;
   const window = getRequestedWindow(criteria);
-  return {
-    today,
-    window,
-    capacityRange: getCapacityRange(criteria),
-    latestOpening: window && addDaysToDate(window.startDate, MAX_MISSED_DAYS),
-    earliestEnd: window && addDaysToDate(window.endDate, -MAX_MISSED_DAYS),
-  };
+  const latestOpening = window && addDaysToDate(window.startDate, MAX_MISSED_DAYS);
+  const earliestEnd = window && addDaysToDate(window.endDate, -MAX_MISSED_DAYS);
+  return (facility) =>
+    100 * facility.capacityHead >= MIN_CAPACITY_PERCENT * headCount &&
+    100 * facility.capacityHead <= MAX_CAPACITY_PERCENT * headCount &&
+    hasBarnType(facility, barnTypes) &&
+    (!window || facility.availableFrom <= latestOpening) &&
+    (!facility.availableUntil ||
+      (facility.availableUntil >= today && (!window || facility.availableUntil >= earliestEnd)));
 }
 
-/** Whether every criterion but the radius is met or missed narrowly. */
-function isWithinLimits(facility, criteria, { today, window, latestOpening, earliestEnd }) {
-  const { capacityHead, availableFrom, availableUntil } = facility;
-  return (
-    100 * capacityHead >= MIN_CAPACITY_PERCENT * criteria.headCount &&
-    100 * capacityHead <= MAX_CAPACITY_PERCENT * criteria.headCount &&
-    hasBarnType(facility, criteria) &&
-    (!availableUntil || availableUntil >= today) &&
-    (!window || availableFrom <= latestOpening) &&
-    (!window || !availableUntil || availableUntil >= earliestEnd)
-  );
+function getMissingTags(facility, { biosecurity = [] }) {
+  return biosecurity.filter((tag) => !facility.biosecurity.includes(tag));
 }
 
 /** One `NearMatchReason` for each miss, so two missing tags count as two. */
-function listMissReasons(facility, criteria, { window, capacityRange }) {
+function listMissReasons(facility, criteria) {
+  const window = getRequestedWindow(criteria);
+  const capacityRange = getCapacityRange(criteria);
   const { capacityHead, availableFrom, availableUntil } = facility;
   const reasons = getMissingTags(facility, criteria).map(() => 'missing_tag');
   if (capacityHead < capacityRange.min) reasons.push('capacity_under');
@@ -52,16 +43,17 @@ function listMissReasons(facility, criteria, { window, capacityRange }) {
   return reasons;
 }
 
-function describeMiss({ listing: facility, distanceMiles }, criteria, limits) {
-  const [reason] = listMissReasons(facility, criteria, limits);
+function describeMiss({ listing: facility, distanceMiles }, criteria) {
+  const [reason] = listMissReasons(facility, criteria);
+  const window = getRequestedWindow(criteria);
   switch (reason) {
     case 'opens_late':
       return {
         reason,
-        dayCount: countDaysBetween(limits.window.startDate, facility.availableFrom),
+        dayCount: countDaysBetween(window.startDate, facility.availableFrom),
       };
     case 'ends_early':
-      return { reason, dayCount: countDaysBetween(facility.availableUntil, limits.window.endDate) };
+      return { reason, dayCount: countDaysBetween(facility.availableUntil, window.endDate) };
     case 'outside_radius':
       return { reason, excessMiles: distanceMiles - criteria.radiusMiles };
     case 'missing_tag':
@@ -73,13 +65,13 @@ function describeMiss({ listing: facility, distanceMiles }, criteria, limits) {
 
 /** The nearest facilities that miss exactly one criterion, narrowly. */
 export function findNearMatches(facilities, criteria, today) {
-  const limits = getLimits(criteria, today);
+  const isWithinLimits = createLimitCheck(criteria, today);
   const isNearMatch = (facility) =>
     facility.isOnMarket &&
-    isWithinLimits(facility, criteria, limits) &&
-    listMissReasons(facility, criteria, limits).length === 1;
+    isWithinLimits(facility) &&
+    listMissReasons(facility, criteria).length === 1;
 
   return facilities
     .listNearest(criteria, criteria.radiusMiles + MAX_EXCESS_MILES, MAX_NEAR_MATCHES, isNearMatch)
-    .map((neighbor) => ({ id: neighbor.listing.id, ...describeMiss(neighbor, criteria, limits) }));
+    .map((neighbor) => ({ id: neighbor.listing.id, ...describeMiss(neighbor, criteria) }));
 }

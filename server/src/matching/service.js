@@ -3,7 +3,7 @@ import { getSearchCenter } from '../geo/zip-codes.js';
 import { getOwnListing } from '../listings/access.js';
 import { getCapacityRange } from './fit.js';
 import { getListingsById, listMarketFacilities } from './queries.js';
-import { FIRST_NEIGHBOR_KEY } from './replica/listing-index.js';
+import { FIRST_NEIGHBOR_KEY } from './replica/neighbors.js';
 import { queryMarket } from './replica/market-replica.js';
 import { readBounds, readCriteria, readPage, readScopeAuthorId } from './search-request.js';
 import {

@@ -1,18 +1,13 @@
 import { getPublicPoint } from '../geo/distance.js';
 import { isOpenWantedPost } from './browse.js';
-import { getCriteriaFit, getMaxDistanceMiles, toSearchCriteria } from './fit.js';
-import { isAfterKey, toNeighbor, toPageEntry } from './replica/listing-index.js';
+import { getCriteriaFit, getMaxDistanceMiles } from './fit.js';
+import { isAfterKey, toNeighbor, toPageEntry } from './replica/neighbors.js';
 
 const FITS_IN_ORDER = ['exact', 'partial'];
 const MAX_POST_DISTANCE_MILES = getMaxDistanceMiles({ radiusMiles: 300 });
 
-/** A changed post is a new object in the replica, so an entry is never stale. */
-const criteriaByPost = new WeakMap();
-
 function getFit(facility, wantedPost, today) {
-  if (!isOpenWantedPost(wantedPost, today)) return null;
-  if (!criteriaByPost.has(wantedPost)) criteriaByPost.set(wantedPost, toSearchCriteria(wantedPost));
-  return getCriteriaFit(facility, criteriaByPost.get(wantedPost));
+  return isOpenWantedPost(wantedPost, today) ? getCriteriaFit(facility, wantedPost) : null;
 }
 
 /**

@@ -1,6 +1,14 @@
-import { createSites, getChordLength } from '../../src/matching/combinations/sites.js';
+import { getChordLength, getSiteFields } from '../../src/matching/combinations/sites.js';
+import { toNeighbor } from '../../src/matching/replica/neighbors.js';
 
 const MAX_COMBINATIONS = 10;
+
+/** Facilities as a search around `center` passes them to `findCombinations`. */
+export function toCandidates(facilities, center = { lat: 42, lng: -93 }) {
+  return facilities.map((facility, rowId) =>
+    toNeighbor(center, { rowId, ...facility, ...getSiteFields(facility) }),
+  );
+}
 
 function shareADay(facilities) {
   return facilities.every(({ availableFrom }) =>
@@ -15,7 +23,6 @@ function compareCombinations(first, second) {
 }
 
 function enumerateSets(facilities, siteCount, { min, max }) {
-  const sites = createSites(facilities);
   const indexes = [];
   let best = [];
 
@@ -23,7 +30,10 @@ function enumerateSets(facilities, siteCount, { min, max }) {
     let spread = 0;
     for (let from = 1; from < siteCount; from += 1) {
       for (let to = 0; to < from; to += 1) {
-        spread = Math.max(spread, getChordLength(sites[indexes[from]], sites[indexes[to]]));
+        spread = Math.max(
+          spread,
+          getChordLength(facilities[indexes[from]], facilities[indexes[to]]),
+        );
       }
     }
     return spread;
@@ -44,9 +54,9 @@ function enumerateSets(facilities, siteCount, { min, max }) {
       if (total >= min && total <= max) keepIfBetter();
       return;
     }
-    for (let index = startIndex; index < sites.length; index += 1) {
+    for (let index = startIndex; index < facilities.length; index += 1) {
       indexes.push(index);
-      visitSets(index + 1, total + sites[index].capacity);
+      visitSets(index + 1, total + facilities[index].capacityHead);
       indexes.pop();
     }
   }
@@ -57,7 +67,10 @@ function enumerateSets(facilities, siteCount, { min, max }) {
 
 /** The reference for `findCombinations`: visits every set of a size, with no pruning. */
 export function enumerateCombinations(candidates, capacityRange) {
-  const facilities = candidates.filter(({ capacityHead }) => capacityHead < capacityRange.min);
+  const facilities = candidates
+    .toSorted((first, second) => first.distanceMiles - second.distanceMiles)
+    .map(({ listing }) => listing)
+    .filter(({ capacityHead }) => capacityHead < capacityRange.min);
   const combinations = [];
   for (
     let siteCount = 2;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findCombinations } from '../../src/matching/combinations/find-combinations.js';
 import { getCapacityRange } from '../../src/matching/fit.js';
-import { enumerateCombinations } from './enumerate-combinations.js';
+import { enumerateCombinations, toCandidates } from './enumerate-combinations.js';
 
 const SEED = 20270111;
 const OPEN_ENDED = { availableFrom: '2027-01-01', availableUntil: null };
@@ -11,41 +11,43 @@ function createFacility(capacityHead, overrides) {
   return { capacityHead, latPublic: 42, lngPublic: -93, ...OPEN_ENDED, ...overrides };
 }
 
-function getCapacities(combinations) {
-  return combinations.map((facilities) => facilities.map(({ capacityHead }) => capacityHead));
+function findCapacities(facilities, capacityRange) {
+  return findCombinations(toCandidates(facilities), capacityRange).map((sites) =>
+    sites.map(({ capacityHead }) => capacityHead),
+  );
 }
 
 describe('findCombinations', () => {
   it('combines facilities whose total is within the range', () => {
     const candidates = [createFacility(1200), createFacility(1000), createFacility(300)];
 
-    const combinations = findCombinations(candidates, { min: 2160, max: 2400 });
+    const combinations = findCapacities(candidates, { min: 2160, max: 2400 });
 
-    expect(getCapacities(combinations)).toEqual([[1200, 1000]]);
+    expect(combinations).toEqual([[1200, 1000]]);
   });
 
   it('leaves out a facility that reaches the range alone', () => {
     const candidates = [createFacility(2160), createFacility(100)];
 
-    expect(findCombinations(candidates, { min: 2160, max: 2640 })).toEqual([]);
+    expect(findCapacities(candidates, { min: 2160, max: 2640 })).toEqual([]);
   });
 
   it('does not use a facility twice', () => {
     const candidates = [createFacility(1200), createFacility(500)];
 
-    expect(findCombinations(candidates, { min: 2400, max: 2400 })).toEqual([]);
+    expect(findCapacities(candidates, { min: 2400, max: 2400 })).toEqual([]);
   });
 
   it('ranks two distant sites before three on one point', () => {
     const distantPair = [createFacility(1100), createFacility(1300, { latPublic: 44 })];
     const candidates = [createFacility(700), createFacility(800), createFacility(900)];
 
-    const combinations = findCombinations([...candidates, ...distantPair], {
+    const combinations = findCapacities([...candidates, ...distantPair], {
       min: 2400,
       max: 2400,
     });
 
-    expect(getCapacities(combinations)).toEqual([
+    expect(combinations).toEqual([
       [1100, 1300],
       [700, 800, 900],
     ]);
@@ -55,23 +57,23 @@ describe('findCombinations', () => {
     const north = createFacility(1001, { latPublic: 43 });
     const east = createFacility(1002, { lngPublic: -91.8 });
 
-    const combinations = findCombinations([createFacility(1400), north, east], {
+    const combinations = findCapacities([createFacility(1400), north, east], {
       min: 2400,
       max: 2410,
     });
 
-    expect(getCapacities(combinations)).toEqual([
+    expect(combinations).toEqual([
       [1400, 1002],
       [1400, 1001],
     ]);
   });
 
-  it('breaks a tie in spread by the order of the candidates', () => {
+  it('breaks a tie between sites on one point by their row ids', () => {
     const candidates = [1201, 1202, 1203].map((capacityHead) => createFacility(capacityHead));
 
-    const combinations = findCombinations(candidates, { min: 2400, max: 2410 });
+    const combinations = findCapacities(candidates, { min: 2400, max: 2410 });
 
-    expect(getCapacities(combinations)).toEqual([
+    expect(combinations).toEqual([
       [1201, 1202],
       [1201, 1203],
       [1202, 1203],
@@ -89,7 +91,7 @@ describe('findCombinations', () => {
         createFacility(1200, { availableFrom }),
       ];
 
-      expect(findCombinations(candidates, { min: 2400, max: 2400 })).toHaveLength(expectedCount);
+      expect(findCapacities(candidates, { min: 2400, max: 2400 })).toHaveLength(expectedCount);
     },
   );
 });
@@ -162,15 +164,15 @@ describe('findCombinations against exhaustive enumeration', () => {
       .tuple(capacities, points, windows)
       .map(([capacityHead, point, window]) => ({ capacityHead, ...point, ...window }));
     const searches = fc.record({
-      candidates: fc.array(facilities, { minLength: 4, maxLength: 120, size: 'max' }),
+      facilities: fc.array(facilities, { minLength: 4, maxLength: 120, size: 'max' }),
       siteCount: fc.integer({ min: 2, max: 4 }),
       tolerancePercent: tolerances,
       offset: offsets,
     });
 
     const property = fc.property(searches, ({ siteCount, tolerancePercent, offset, ...search }) => {
-      const candidates = search.candidates.map((facility, id) => ({ id, ...facility }));
-      const headCount = candidates
+      const candidates = toCandidates(search.facilities);
+      const headCount = search.facilities
         .slice(0, siteCount)
         .reduce((total, { capacityHead }) => total + capacityHead, offset);
       const capacityRange = getCapacityRange({ headCount, tolerancePercent });

@@ -1,23 +1,32 @@
+import minBy from 'lodash-es/minBy.js';
 import { Ranking } from './ranking.js';
 import { searchRegion } from './search-region.js';
-import { createSites } from './sites.js';
+import { createSite } from './sites.js';
 
 const SITE_COUNTS = [2, 3, 4];
 const MAX_COMBINATIONS = 10;
 
+/** The search starts around the first site, and sets near the center win ties. */
+function moveNearestToFront(sites) {
+  const nearestSite = minBy(sites, (site) => site.candidate.distanceMiles);
+  return nearestSite ? [nearestSite].concat(sites.filter((site) => site !== nearestSite)) : sites;
+}
+
 /**
  * The best combinations of 2 to 4 candidates that are each below `capacityRange`, total within it
  * and share a day. The result is exact: fewest sites first, then smallest spread. Among equal
- * spreads, the combination whose last site comes earliest in `candidates` is first.
+ * spreads, the combination whose farthest site is nearest to the search's center is first.
  *
- * @template {object} Facility
- * @param {Facility[]} candidates
+ * @param {import('../replica/neighbors.js').Neighbor[]} candidates In any order. Each facility has
+ *   the fields of `getSiteFields`.
  * @param {{ min: number, max: number }} capacityRange
- * @returns {Facility[][]} The facilities of each combination, in the order of `candidates`.
+ * @returns {object[][]} The facilities of each combination, nearest first.
  */
 export function findCombinations(candidates, capacityRange) {
-  const facilities = candidates.filter(({ capacityHead }) => capacityHead < capacityRange.min);
-  const sites = createSites(facilities);
+  const smallerSites = candidates
+    .filter(({ listing }) => listing.capacityHead < capacityRange.min)
+    .map(createSite);
+  const sites = moveNearestToFront(smallerSites);
 
   const sets = [];
   for (const siteCount of SITE_COUNTS) {
@@ -26,5 +35,5 @@ export function findCombinations(candidates, capacityRange) {
     searchRegion(ranking, sites, { siteCount, ...capacityRange });
     sets.push(...ranking.sets);
   }
-  return sets.map((set) => set.sites.map((site) => facilities[site.index]).reverse());
+  return sets.map((set) => set.sites.map((site) => site.candidate.listing).reverse());
 }

@@ -1,9 +1,9 @@
 /**
  * @typedef {object} SiteSet
- * @property {import('./sites.js').Site[]} sites In descending order of index.
+ * @property {import('./sites.js').Site[]} sites Farthest from the search's center first.
  * @property {number} spread The longest chord between two of the sites.
  */
-import { getChordLength } from './sites.js';
+import { compareSites, getChordLength } from './sites.js';
 
 /** @type {SiteSet} */
 export const EMPTY_SET = { sites: [], spread: 0 };
@@ -13,14 +13,14 @@ export function addSite({ sites, spread }, site) {
   let position = 0;
   let extendedSpread = spread;
   for (const member of sites) {
-    if (member.index > site.index) position += 1;
+    if (compareSites(member, site) > 0) position += 1;
     extendedSpread = Math.max(extendedSpread, getChordLength(member, site));
   }
   return { sites: sites.toSpliced(position, 0, site), spread: extendedSpread };
 }
 
 /**
- * Orders by spread, then by highest index, then by next highest. Adding a site never moves a set
+ * Orders by spread, then by farthest site, then by next farthest. Adding a site never moves a set
  * forward in this order, so a partial set that ranks last rules out every set that contains it.
  */
 function compareSets(first, second) {
@@ -28,7 +28,7 @@ function compareSets(first, second) {
   const position = first.sites.findIndex((site, index) => site !== second.sites[index]);
   return position === -1
     ? first.sites.length - second.sites.length
-    : first.sites[position].index - second.sites[position].index;
+    : compareSites(first.sites[position], second.sites[position]);
 }
 
 /** The best `limit` sets found so far, all of one size. */
@@ -55,8 +55,8 @@ export class Ranking {
   /** Once every kept set is on one point, only sites that win the tie can still enter. */
   filterContenders(sites) {
     if (this.maxSpread > 0) return sites;
-    const maxIndex = this.sets.at(-1).sites[0].index;
-    return sites.filter((site) => site.index <= maxIndex);
+    const [farthestSite] = this.sets.at(-1).sites;
+    return sites.filter((site) => compareSites(site, farthestSite) <= 0);
   }
 
   /** Regions overlap, so the same set can be offered more than once. */

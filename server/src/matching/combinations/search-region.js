@@ -6,11 +6,8 @@
 import partition from 'lodash-es/partition.js';
 import { extendSet, SMALL_POOL_SIZE } from './extend-set.js';
 import { EMPTY_SET } from './ranking.js';
-import { getDividingPlane, splitByDay } from './sites.js';
-import { filterViableSites } from './viable-sites.js';
-
-/** About 6 mm on the ground. Absorbs rounding when coordinates are compared with a chord. */
-const CHORD_EPSILON = 1e-9;
+import { compareSites, getDividingPlane, splitByDay } from './sites.js';
+import { filterByScale, filterViableSites } from './viable-sites.js';
 
 /** A region is searched period by period only when every period is at most this share of it. */
 const MAX_PERIOD_SHARE = 0.75;
@@ -20,7 +17,7 @@ const MAX_SPLIT_SHARE = 1.25;
 
 /** The strip around the dividing plane must be at most half the region for a split to help. */
 function isSplittable(extent, ranking) {
-  return extent > 4 * (ranking.maxSpread + CHORD_EPSILON);
+  return extent > 4 * ranking.maxSpread;
 }
 
 /** Divides the sites into periods that hold every set between them, as long as that saves work. */
@@ -31,16 +28,14 @@ function splitIntoPeriods(sites, target) {
   return isWorthwhile ? periods.flatMap((period) => splitIntoPeriods(period, target)) : [sites];
 }
 
-function searchAcrossPlane(ranking, sites, target, { axis, extent, midpoint }) {
-  const maxOffset = ranking.maxSpread + CHORD_EPSILON;
-  const strip = sites.filter((site) => Math.abs(site[axis] - midpoint) <= maxOffset);
+function searchAcrossPlane(ranking, sites, target, { extent, getOffset }) {
+  const strip = sites.filter((site) => Math.abs(getOffset(site)) <= ranking.maxSpread);
   if (isSplittable(extent, ranking)) searchRegion(ranking, strip, target);
   else extendSet(ranking, EMPTY_SET, strip, target);
 }
 
 function searchHalves(ranking, sites, target, plane) {
-  // The half with the lowest index is searched first, because it wins ties.
-  const isBelow = (site) => site[plane.axis] < plane.midpoint;
+  const isBelow = (site) => plane.getOffset(site) < 0;
   const isFirstSiteBelow = isBelow(sites[0]);
   const [firstHalf, secondHalf] = partition(sites, (site) => isBelow(site) === isFirstSiteBelow);
   searchRegion(ranking, firstHalf, target);
@@ -59,18 +54,21 @@ function searchHalves(ranking, sites, target, plane) {
  * Offers `ranking` every set of `regionSites` that meets `target` and could enter.
  *
  * @param {import('./ranking.js').Ranking} ranking
- * @param {import('./sites.js').Site[]} regionSites In ascending order of index.
+ * @param {import('./sites.js').Site[]} regionSites The search starts around the first.
  * @param {import('./viable-sites.js').Target} target
  */
 export function searchRegion(ranking, regionSites, target) {
   const contenders = ranking.filterContenders(regionSites);
-  const sites =
-    contenders.length > SMALL_POOL_SIZE ? filterViableSites(contenders, target) : contenders;
+  const isWorthFiltering = !ranking.isFull && contenders.length > SMALL_POOL_SIZE;
+  const sites = isWorthFiltering
+    ? filterViableSites(contenders, target)
+    : filterByScale(contenders, target);
   const plane = sites.length > SMALL_POOL_SIZE ? getDividingPlane(sites) : null;
   // Until the ranking is full there is no bound, and splitting is the fastest way to get one.
-  if (plane?.extent > CHORD_EPSILON && (!ranking.isFull || isSplittable(plane.extent, ranking))) {
+  if (plane?.extent > 0 && (!ranking.isFull || isSplittable(plane.extent, ranking))) {
     searchHalves(ranking, sites, target, plane);
   } else {
-    extendSet(ranking, EMPTY_SET, sites, target);
+    // Nearer sites win ties, so on a dense point trying them first tightens the bound soonest.
+    extendSet(ranking, EMPTY_SET, plane ? sites.toSorted(compareSites) : sites, target);
   }
 }

@@ -1,40 +1,54 @@
 /**
- * A site is a candidate facility reduced to the numbers that the combination search compares.
- * Its position is a point on the unit sphere. The straight line between two such points (the
- * chord) orders pairs as the haversine distance does, and needs no trigonometry.
+ * A site is a candidate facility reduced to the numbers that the combination search compares. Its
+ * position is a point on a sphere. The straight line between two such points (the chord) orders
+ * pairs as the haversine distance does, and needs no trigonometry. Every number is an integer,
+ * which V8 stores inside the object.
  *
  * @typedef {object} Site
- * @property {number} index Position in the candidate list.
+ * @property {import('../replica/neighbors.js').Neighbor} candidate
  * @property {number} capacity
  * @property {number} x
  * @property {number} y
  * @property {number} z
  * @property {number} firstDay Days since 1970-01-01.
- * @property {number} lastDay Infinity when the window is open-ended.
+ * @property {number} lastDay
  */
-import memoize from 'lodash-es/memoize.js';
+import maxBy from 'lodash-es/maxBy.js';
+import { DAY_MS } from '../../time.js';
+import { compareNeighbors } from '../replica/neighbors.js';
 
+/** The largest small integer. One unit is 3 mm on the ground. */
+const SPHERE_RADIUS = 2 ** 31 - 1;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const MILLISECONDS_PER_DAY = 86_400_000;
+const OPEN_ENDED_DATE = '9999-12-31';
 
-/** @returns {Site[]} */
-export function createSites(facilities) {
-  // The day numbers are only compared with each other, so the time zone is irrelevant.
-  const getDayNumber = memoize((date) => Date.parse(date) / MILLISECONDS_PER_DAY);
+/** Day numbers are only compared with each other, so the time zone is irrelevant. */
+function getDayNumber(date) {
+  return Math.round(Date.parse(date) / DAY_MS);
+}
 
-  return facilities.map((facility, index) => {
-    const lat = facility.latPublic * RADIANS_PER_DEGREE;
-    const lng = facility.lngPublic * RADIANS_PER_DEGREE;
-    return {
-      index,
-      capacity: facility.capacityHead,
-      x: Math.cos(lat) * Math.cos(lng),
-      y: Math.cos(lat) * Math.sin(lng),
-      z: Math.sin(lat),
-      firstDay: getDayNumber(facility.availableFrom),
-      lastDay: facility.availableUntil ? getDayNumber(facility.availableUntil) : Infinity,
-    };
-  });
+/** The fields that `createSite` needs on a facility. They are computed once, when it is stored. */
+export function getSiteFields({ latPublic, lngPublic, availableFrom, availableUntil }) {
+  const lat = latPublic * RADIANS_PER_DEGREE;
+  const lng = lngPublic * RADIANS_PER_DEGREE;
+  return {
+    x: Math.round(SPHERE_RADIUS * Math.cos(lat) * Math.cos(lng)),
+    y: Math.round(SPHERE_RADIUS * Math.cos(lat) * Math.sin(lng)),
+    z: Math.round(SPHERE_RADIUS * Math.sin(lat)),
+    firstDay: getDayNumber(availableFrom),
+    lastDay: getDayNumber(availableUntil ?? OPEN_ENDED_DATE),
+  };
+}
+
+/** @returns {Site} */
+export function createSite(candidate) {
+  const { capacityHead: capacity, x, y, z, firstDay, lastDay } = candidate.listing;
+  return { capacity, x, y, z, firstDay, lastDay, candidate };
+}
+
+/** Nearest to the search's center first. */
+export function compareSites(first, second) {
+  return compareNeighbors(first.candidate, second.candidate);
 }
 
 export function getChordLength(first, second) {
@@ -48,21 +62,27 @@ export function haveOverlappingWindows(first, second) {
   return first.firstDay <= second.lastDay && second.firstDay <= first.lastDay;
 }
 
-/** The plane through the middle of the axis along which the sites extend furthest. */
+/**
+ * The plane through the middle of the axis along which the sites extend furthest: that extent, and
+ * a function that gives a site's signed distance from the plane.
+ */
 export function getDividingPlane(sites) {
-  const min = { x: Infinity, y: Infinity, z: Infinity };
-  const max = { x: -Infinity, y: -Infinity, z: -Infinity };
+  let { x: minX, y: minY, z: minZ } = sites[0];
+  let { x: maxX, y: maxY, z: maxZ } = sites[0];
   for (const { x, y, z } of sites) {
-    min.x = Math.min(min.x, x);
-    min.y = Math.min(min.y, y);
-    min.z = Math.min(min.z, z);
-    max.x = Math.max(max.x, x);
-    max.y = Math.max(max.y, y);
-    max.z = Math.max(max.z, z);
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    minZ = Math.min(minZ, z);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+    maxZ = Math.max(maxZ, z);
   }
-  const getExtent = (axis) => max[axis] - min[axis];
-  const [axis] = ['x', 'y', 'z'].sort((first, second) => getExtent(second) - getExtent(first));
-  return { axis, extent: getExtent(axis), midpoint: (min[axis] + max[axis]) / 2 };
+  const planes = [
+    { getOffset: (site) => site.x - (minX + maxX) / 2, extent: maxX - minX },
+    { getOffset: (site) => site.y - (minY + maxY) / 2, extent: maxY - minY },
+    { getOffset: (site) => site.z - (minZ + maxZ) / 2, extent: maxZ - minZ },
+  ];
+  return maxBy(planes, (plane) => plane.extent);
 }
 
 /**

@@ -78,50 +78,64 @@ function hasBitBetween(bits, from, to) {
   return to >= start && BigInt.asUintN(to - start + 1, bits >> BigInt(start)) !== 0n;
 }
 
-function filterBySubsetSum(sites, target, scale) {
-  const stepCount = (scale.largest - scale.smallest) / scale.step;
-  const stepsPerBucket = countByCapacity(sites) ? 1 : Math.ceil(stepCount / BUCKET_COUNT);
-  const bucketWidth = stepsPerBucket * scale.step;
-  const getBucket = (site) => Math.floor((site.capacity - scale.smallest) / bucketWidth);
-
-  const bucketCounts = new Map();
-  for (const site of sites) {
-    const bucket = getBucket(site);
-    bucketCounts.set(bucket, (bucketCounts.get(bucket) ?? 0) + 1);
+/** Groups capacities into buckets of `bucketWidth` head, with the site count of each used bucket. */
+function groupIntoBuckets(sites, { smallest, largest, step }) {
+  const capacityCounts = countByCapacity(sites);
+  const stepsPerBucket = capacityCounts ? 1 : Math.ceil((largest - smallest) / step / BUCKET_COUNT);
+  const bucketWidth = stepsPerBucket * step;
+  const getBucket = (capacity) => Math.floor((capacity - smallest) / bucketWidth);
+  if (capacityCounts) {
+    const bucketCounts = [...capacityCounts].map(([capacity, count]) => [
+      getBucket(capacity),
+      count,
+    ]);
+    return { bucketWidth, getBucket, bucketCounts };
   }
 
+  const counts = new Uint32Array(BUCKET_COUNT + 1);
+  for (const { capacity } of sites) counts[getBucket(capacity)] += 1;
+  const bucketCounts = [...counts.entries()].filter(([, count]) => count > 0);
+  return { bucketWidth, getBucket, bucketCounts };
+}
+
+function filterBySubsetSum(sites, target) {
+  const scale = getCapacityScale(sites);
+  const { bucketWidth, getBucket, bucketCounts } = groupIntoBuckets(sites, scale);
   const { min, max } = toBucketRange(target, scale, bucketWidth);
   const otherSums = getReachableSums(bucketCounts, target.siteCount - 1);
   const excludedBuckets = new Set(
-    [...bucketCounts.keys()].filter(
-      (bucket) => !hasBitBetween(otherSums, min - bucket, max - bucket),
-    ),
+    bucketCounts
+      .map(([bucket]) => bucket)
+      .filter((bucket) => !hasBitBetween(otherSums, min - bucket, max - bucket)),
   );
   return excludedBuckets.size === 0
     ? sites
-    : sites.filter((site) => !excludedBuckets.has(getBucket(site)));
+    : sites.filter((site) => !excludedBuckets.has(getBucket(site.capacity)));
 }
 
-function filterByBounds(sites, target, scale) {
+/**
+ * The cheap filter: drops sites by the common divisor and the bounds of the capacities.
+ *
+ * @param {import('./sites.js').Site[]} sites
+ * @param {Target} target
+ */
+export function filterByScale(sites, target) {
+  if (sites.length < target.siteCount) return [];
+  const scale = getCapacityScale(sites);
+  const stepRange = toBucketRange(target, scale, scale.step);
+  if (stepRange.min > stepRange.max) return [];
+
   const { min, max } = getCapacityBounds(target, scale);
   return scale.smallest >= min && scale.largest <= max
     ? sites
     : sites.filter(({ capacity }) => capacity >= min && capacity <= max);
 }
 
-/**
- * Drops sites by the common divisor of the capacities, their bounds and a subset-sum table.
- *
- * @param {import('./sites.js').Site[]} sites
- * @param {Target} target
- */
+/** The thorough filter: `filterByScale`, then a subset-sum table. */
 export function filterViableSites(sites, target) {
-  if (sites.length < target.siteCount) return [];
-  const scale = getCapacityScale(sites);
-  const stepRange = toBucketRange(target, scale, scale.step);
-  if (stepRange.min > stepRange.max) return [];
-
-  const viableSites = filterBySubsetSum(filterByBounds(sites, target, scale), target, scale);
+  const boundedSites = filterByScale(sites, target);
+  if (boundedSites.length === 0) return [];
+  const viableSites = filterBySubsetSum(boundedSites, target);
   // Dropping many sites can leave others without partners.
   return viableSites.length <= sites.length / 2
     ? filterViableSites(viableSites, target)

@@ -1,59 +1,58 @@
-import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getBoundingBox, getDistanceMiles, getPublicPoint } from '../../geo/distance.js';
+import { getBoundingBox } from '../../geo/distance.js';
+import { compareNeighbors, toNeighbor } from './neighbors.js';
 
-const KILOMETERS_PER_MILE = 1.609344;
+const MAX_RECENT_COUNT = 200;
+const RADIUS_DOUBLING_COUNT = 5;
 
-/** Absorbs the difference between geokdbush's distances and ours, and rounding at a box's edge. */
-const RADIUS_MARGIN = 1.001;
-const MIN_RADIUS_MILES = 0.001;
+/** Keeps rounding from dropping a listing at the edge of a bounding box. */
+const EDGE_MARGIN_MILES = 0.001;
 
-/** @typedef {{ listing: object, distanceMiles: number }} Neighbor */
+/** @typedef {import('./neighbors.js').Neighbor} Neighbor */
 
-/** The cursor key, `[distanceMiles, rowId]`, that precedes every neighbor. */
-export const FIRST_NEIGHBOR_KEY = [-1, 0];
-
-/** Orders neighbors by distance. The row id keeps listings on one point in a stable order. */
-export function compareNeighbors(first, second) {
-  return first.distanceMiles - second.distanceMiles || first.listing.rowId - second.listing.rowId;
+function isInBounds({ latPublic, lngPublic }, { west, south, east, north }) {
+  return lngPublic >= west && lngPublic <= east && latPublic >= south && latPublic <= north;
 }
 
-/** What the main thread needs to load a listing and to continue the page after it. */
-export function toPageEntry({ listing, distanceMiles }) {
-  return { id: listing.id, key: [distanceMiles, listing.rowId] };
+function buildTree(listings) {
+  const tree = new KDBush(listings.length);
+  for (const listing of listings) tree.add(listing.lngPublic, listing.latPublic);
+  return tree.finish();
 }
 
-export function isAfterKey(neighbor, [distanceMiles, rowId]) {
-  return compareNeighbors(neighbor, { distanceMiles, listing: { rowId } }) > 0;
-}
-
-/** @returns {Neighbor} */
-export function toNeighbor(center, listing) {
-  return { listing, distanceMiles: getDistanceMiles(center, getPublicPoint(listing)) };
-}
-
-/** Listings of one type in memory, indexed by public point. */
+/**
+ * Listings of one type in memory, indexed by public point. KDBush is immutable, so changed listings
+ * wait in a short list that every query also reads, and the tree is rebuilt when that list is full.
+ */
 export class ListingIndex {
-  #listingsByRowId = new Map();
+  #tree = buildTree([]);
 
-  /** KDBush is immutable, so a change discards the tree and the next query rebuilds it. */
-  #snapshot = null;
+  /** By position in the tree; null where a listing has since been changed or removed. */
+  #indexedListings = [];
+  #positionsByRowId = new Map();
+  #recentListingsByRowId = new Map();
 
   /** Adds or replaces a listing, or removes it when `listing` is null. */
   set(rowId, listing) {
-    if (listing) this.#listingsByRowId.set(rowId, listing);
-    else this.#listingsByRowId.delete(rowId);
-    this.#snapshot = null;
+    const position = this.#positionsByRowId.get(rowId);
+    if (position !== undefined) this.#indexedListings[position] = null;
+    if (listing) this.#recentListingsByRowId.set(rowId, listing);
+    else this.#recentListingsByRowId.delete(rowId);
   }
 
-  #getSnapshot() {
-    if (!this.#snapshot) {
-      const listings = [...this.#listingsByRowId.values()];
-      const tree = new KDBush(listings.length);
-      for (const listing of listings) tree.add(listing.lngPublic, listing.latPublic);
-      this.#snapshot = { listings, tree: tree.finish() };
-    }
-    return this.#snapshot;
+  #rebuildIfDue() {
+    if (this.#recentListingsByRowId.size <= MAX_RECENT_COUNT) return;
+    const listings = [
+      ...this.#indexedListings.filter(Boolean),
+      ...this.#recentListingsByRowId.values(),
+    ];
+    // Copying in the tree's order puts neighbors next to each other in memory, as scans read them.
+    this.#indexedListings = Array.from(buildTree(listings).ids, (id) => ({ ...listings[id] }));
+    this.#tree = buildTree(this.#indexedListings);
+    this.#positionsByRowId = new Map(
+      this.#indexedListings.map(({ rowId }, position) => [rowId, position]),
+    );
+    this.#recentListingsByRowId.clear();
   }
 
   /** Bounds whose `west` is greater than their `east` cross the antimeridian. */
@@ -64,41 +63,40 @@ export class ListingIndex {
         this.listInBounds({ ...bounds, ...edge }, isIncluded),
       );
     }
-    const { listings, tree } = this.#getSnapshot();
-    return tree
-      .range(west, south, east, north)
-      .map((position) => listings[position])
-      .filter(isIncluded);
+
+    this.#rebuildIfDue();
+    const listings = [...this.#recentListingsByRowId.values()].filter(
+      (listing) => isInBounds(listing, bounds) && isIncluded(listing),
+    );
+    for (const position of this.#tree.range(west, south, east, north)) {
+      const listing = this.#indexedListings[position];
+      if (listing && isIncluded(listing)) listings.push(listing);
+    }
+    return listings;
   }
 
   /** @returns {Neighbor[]} In no particular order. */
   listWithin(center, maxMiles, isIncluded) {
-    const box = getBoundingBox(center, maxMiles * RADIUS_MARGIN + MIN_RADIUS_MILES);
+    const box = getBoundingBox(center, maxMiles + EDGE_MARGIN_MILES);
+    // Callers pass objects of many shapes, which would slow the property reads in the loop.
+    const point = { lat: center.lat, lng: center.lng };
     return this.listInBounds(box, isIncluded)
-      .map((listing) => toNeighbor(center, listing))
+      .map((listing) => toNeighbor(point, listing))
       .filter(({ distanceMiles }) => distanceMiles <= maxMiles);
   }
 
   /**
-   * Reads outward from `center` only as far as it takes to find `limit` listings.
+   * Doubles the radius until it holds `limit` listings, so that a dense market costs no more than a
+   * sparse one.
    *
    * @returns {Neighbor[]} In the order of `compareNeighbors`.
    */
   listNearest(center, maxMiles, limit, isIncluded) {
-    const { listings, tree } = this.#getSnapshot();
-    const maxKilometers = maxMiles * KILOMETERS_PER_MILE * RADIUS_MARGIN;
-    const nearest = around(tree, center.lng, center.lat, limit, maxKilometers, (position) =>
-      isIncluded(listings[position]),
-    ).map((position) => toNeighbor(center, listings[position]));
-
-    // The limit can fall among listings on one point, which `around` returns in any order.
-    const neighbors =
-      nearest.length < limit
-        ? nearest
-        : this.listWithin(center, nearest.at(-1).distanceMiles * RADIUS_MARGIN, isIncluded);
-    return neighbors
-      .filter(({ distanceMiles }) => distanceMiles <= maxMiles)
-      .sort(compareNeighbors)
-      .slice(0, limit);
+    for (let miles = maxMiles / 2 ** RADIUS_DOUBLING_COUNT; ; miles *= 2) {
+      const neighbors = this.listWithin(center, miles, isIncluded);
+      if (neighbors.length >= limit || miles >= maxMiles) {
+        return neighbors.sort(compareNeighbors).slice(0, limit);
+      }
+    }
   }
 }
