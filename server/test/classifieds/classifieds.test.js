@@ -105,6 +105,17 @@ describe('changing a classified', () => {
     expect((await messageSeller(buyer, id)).body.error.code).toBe('listing_unavailable');
   });
 
+  it("keeps the title in a deleted classified's thread", async () => {
+    const { seller, buyer } = await startMarket();
+    const { id, title } = await createClassified(seller);
+    const conversationId = (await messageSeller(buyer, id)).body.id;
+
+    await seller.delete(`/classifieds/${id}`).expect(204);
+
+    const conversation = (await buyer.get(`/conversations/${conversationId}`)).body;
+    expect(conversation.listing).toMatchObject({ title, isDeleted: true });
+  });
+
   it("erases a deleted account's words from the search index", async () => {
     const { server, seller } = await startMarket();
     const { id } = await createClassified(seller, { body: 'zqxjkvw' });
