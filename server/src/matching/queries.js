@@ -24,9 +24,9 @@ export function getListingsById(database, listingType, ids, authorId = null) {
 /** The fields that the fit rules read, for each of the author's facilities on the market. */
 export function listMarketFacilities(database, authorId) {
   return database.all(
-    `SELECT id, lat_public, lng_public, capacity_head, barn_type, biosecurity, available_from,
+    `SELECT row_id, id, lat_public, lng_public, capacity_head, barn_type, biosecurity, available_from,
        available_until
-     FROM market_facilities WHERE author_id = @authorId`,
+     FROM market_facilities WHERE author_id = @authorId ORDER BY row_id`,
     { authorId },
   );
 }

@@ -4,6 +4,7 @@ import {
   getWantedFitCounts,
   listFacilityWantedFits,
   listNearbyListings,
+  listWantedPostFacilityFits,
   searchMatches,
 } from './service.js';
 
@@ -29,6 +30,10 @@ export function createMatchingRouter(context) {
 
   addSearchRoute('/facilities/:id/wanted-fits', 'mapViews', ({ user, params, query }) =>
     listFacilityWantedFits(context, user, params.id, query),
+  );
+
+  addSearchRoute('/wanted-posts/:id/facility-fits', 'mapViews', ({ user, params, query }) =>
+    listWantedPostFacilityFits(context, user, params.id, query),
   );
 
   addSearchRoute('/wanted-fit-counts', 'searches', ({ user }) => getWantedFitCounts(context, user));

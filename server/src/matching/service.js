@@ -1,6 +1,7 @@
+import { serializeOwnFacility } from '../facilities/serializers.js';
 import { getPublicPoint } from '../geo/distance.js';
 import { getSearchCenter } from '../geo/zip-codes.js';
-import { getOwnListing } from '../listings/access.js';
+import { getOwnListing, getViewableListing } from '../listings/access.js';
 import { getCapacityRange } from './fit.js';
 import { getListingsById, listMarketFacilities } from './queries.js';
 import { FIRST_NEIGHBOR_KEY } from './replica/neighbors.js';
@@ -14,6 +15,7 @@ import {
   serializePage,
   serializeSingleMatch,
 } from './serializers.js';
+import { listFacilityFits } from './wanted-fits.js';
 
 const getIds = (entries) => entries.map(({ id }) => id);
 
@@ -84,6 +86,19 @@ export async function listFacilityWantedFits(context, user, facilityId, query) {
   const wantedPostsById = getListingsById(context.database, 'wanted', getIds(entries));
   return serializePage(entries, wantedPostsById, (wantedPost, { fit }) => ({
     ...serializeFoundWantedPost(wantedPost, { user, center: getPublicPoint(facility) }),
+    fit,
+  }));
+}
+
+export function listWantedPostFacilityFits(context, user, wantedPostId, query) {
+  const { database } = context;
+  const wantedPost = getViewableListing(database, user, 'wanted', wantedPostId);
+  const facilities = listMarketFacilities(database, user.id);
+  const entries = listFacilityFits(facilities, wantedPost, readPage(query, [0, 0]));
+
+  const facilitiesById = getListingsById(database, 'facility', getIds(entries));
+  return serializePage(entries, facilitiesById, (facility, { fit }) => ({
+    ...serializeOwnFacility(context, facility),
     fit,
   }));
 }

@@ -1,10 +1,12 @@
 import { getPublicPoint } from '../geo/distance.js';
 import { isOpenWantedPost } from './browse.js';
-import { getCriteriaFit, getMaxDistanceMiles } from './fit.js';
+import { getCriteriaFit, getMaxDistanceMiles, toSearchCriteria } from './fit.js';
 import { isAfterKey, toNeighbor, toPageEntry } from './replica/neighbors.js';
 
 const FITS_IN_ORDER = ['exact', 'partial'];
-const MAX_POST_DISTANCE_MILES = getMaxDistanceMiles({ radiusMiles: 300 });
+/** The maximum of `RadiusMiles` in openapi.yaml. */
+const MAX_RADIUS_MILES = 300;
+const MAX_POST_DISTANCE_MILES = getMaxDistanceMiles({ radiusMiles: MAX_RADIUS_MILES });
 
 function getFit(facility, wantedPost, today) {
   return isOpenWantedPost(wantedPost, today) ? getCriteriaFit(facility, wantedPost) : null;
@@ -36,6 +38,22 @@ export function listWantedFits({ wantedPosts }, { facility, today, page }) {
     }
   }
   return entries;
+}
+
+/**
+ * The reverse of `listWantedFits`, over one owner's `facilities` in order of row id. The key of an
+ * entry is the position of its fit, followed by its row id.
+ */
+export function listFacilityFits(facilities, wantedPost, page) {
+  const criteria = toSearchCriteria(wantedPost);
+  const [afterFitIndex, afterRowId] = page.afterKey;
+  return FITS_IN_ORDER.flatMap((fit, fitIndex) =>
+    facilities
+      .filter((facility) => getCriteriaFit(facility, criteria) === fit)
+      .map(({ id, rowId }) => ({ id, fit, key: [fitIndex, rowId] })),
+  )
+    .filter(({ key: [fitIndex, rowId] }) => (fitIndex - afterFitIndex || rowId - afterRowId) > 0)
+    .slice(0, page.limit);
 }
 
 export function countWantedFits({ wantedPosts }, { facilities, today }) {

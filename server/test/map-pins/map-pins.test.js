@@ -3,7 +3,7 @@ import { getIds, IOWA_BOUNDS, startMarket } from '../matching/market.js';
 import { createFacility, createUser } from '../support/factories.js';
 
 async function listPins(user, query) {
-  return (await user.get('/map-pins', { ...IOWA_BOUNDS, zoom: 9, ...query }).expect(200)).body.pins;
+  return (await user.read('/map-pins', { ...IOWA_BOUNDS, zoom: 9, ...query })).pins;
 }
 
 describe('GET /map-pins', () => {

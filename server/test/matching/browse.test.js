@@ -2,13 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { PAGE_SIZE } from '../../src/http/pagination.js';
 import { DAY_MS } from '../../src/time.js';
 import { createFacility, createUser, signInUser } from '../support/factories.js';
-import { getIds, IOWA_BOUNDS, listAllItems, startMarket } from './market.js';
-
-function listAll(user, path, query) {
-  return listAllItems(
-    async (cursor) => (await user.get(path, { ...query, cursor }).expect(200)).body,
-  );
-}
+import { getIds, IOWA_BOUNDS, listAll, startMarket } from './market.js';
 
 describe('GET /nearby-facilities', () => {
   it('lists facilities of any capacity within the radius, nearest first', async () => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { PAGE_SIZE } from '../../src/http/pagination.js';
 import { DAY_MS } from '../../src/time.js';
 import { createFacility, createUser, signInUser } from '../support/factories.js';
-import { getIds, listAllItems, startMarket } from './market.js';
+import { getIds, startMarket } from './market.js';
 
 describe('GET /matches exact matches', () => {
   it('lists the 2,400 facility for 2,400 head ±5%', async () => {
@@ -68,9 +68,10 @@ describe('GET /matches exact matches', () => {
     const { addFacility, addSeveral, search } = await startMarket();
     const facilities = await addSeveral(PAGE_SIZE + 5, () => addFacility());
 
-    const items = await listAllItems(async (cursor) => (await search({ cursor })).exactMatches);
+    const firstPage = (await search()).exactMatches;
+    const secondPage = (await search({ cursor: firstPage.nextCursor })).exactMatches;
 
-    expect(getIds(items)).toEqual(getIds(facilities));
+    expect(getIds([...firstPage.items, ...secondPage.items])).toEqual(getIds(facilities));
   });
 
   it('counts the matches beyond the first page', async () => {

@@ -10,16 +10,9 @@ export function getIds(listings) {
   return listings.map(({ id }) => id);
 }
 
-/** Follows `nextCursor` to the end. `getPage` takes the cursor and returns `{ items, nextCursor }`. */
-export async function listAllItems(getPage) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await getPage(cursor);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+/** The items of every page of a list. */
+export async function listAll(user, path, query) {
+  return (await user.readPages(path, query)).flat();
 }
 
 /**
@@ -54,9 +47,8 @@ export async function startMarket(settingOverrides) {
     return listings;
   }
 
-  const search = async (query) =>
-    (await producer.get('/matches', { zip: CENTER_ZIP, headCount: 2400, ...query }).expect(200))
-      .body;
+  const search = (query) =>
+    producer.read('/matches', { zip: CENTER_ZIP, headCount: 2400, ...query });
 
   return { server, owner, producer, addFacility, addWantedPost, addSeveral, search };
 }

@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { PAGE_SIZE } from '../../src/http/pagination.js';
-import { createUser } from '../support/factories.js';
-import { getIds, listAllItems, startMarket } from './market.js';
+import { createFacility, createUser } from '../support/factories.js';
+import { getIds, listAll, startMarket } from './market.js';
 
 function listFits(owner, facility) {
-  const path = `/facilities/${facility.id}/wanted-fits`;
-  return listAllItems(async (cursor) => (await owner.get(path, { cursor }).expect(200)).body);
+  return listAll(owner, `/facilities/${facility.id}/wanted-fits`);
 }
 
 describe('GET /facilities/{id}/wanted-fits', () => {
@@ -56,6 +55,50 @@ describe('GET /facilities/{id}/wanted-fits', () => {
     const { id } = await addFacility();
 
     const { body } = await createUser(server).get(`/facilities/${id}/wanted-fits`).expect(404);
+
+    expect(body.error.code).toBe('not_found');
+  });
+});
+
+describe('GET /wanted-posts/{id}/facility-fits', () => {
+  it('lists the own facilities that fit, exact fits first, with their labels', async () => {
+    const { owner, addFacility, addWantedPost } = await startMarket();
+    await addFacility({ label: 'Small barn', capacityHead: 1200 });
+    await addFacility({ label: 'Home barn', capacityHead: 2400 });
+    await addFacility({ label: 'Large barn', capacityHead: 4800 });
+    const { id } = await addWantedPost({ headCount: 2400 });
+
+    expect(await listAll(owner, `/wanted-posts/${id}/facility-fits`)).toMatchObject([
+      { label: 'Home barn', fit: 'exact' },
+      { label: 'Small barn', fit: 'partial' },
+    ]);
+  });
+
+  it("leaves out other owners' facilities and unavailable ones", async () => {
+    const { server, owner, addFacility, addWantedPost } = await startMarket();
+    await createFacility(createUser(server));
+    await addFacility({ status: 'reserved' });
+    const { id } = await addWantedPost();
+
+    expect(await listAll(owner, `/wanted-posts/${id}/facility-fits`)).toEqual([]);
+  });
+
+  it('pages from exact into partial fits without a gap or a repeat', async () => {
+    const { owner, addFacility, addWantedPost, addSeveral } = await startMarket();
+    const partial = await addSeveral(5, () => addFacility({ capacityHead: 1200 }));
+    const exact = await addSeveral(PAGE_SIZE + 5, () => addFacility());
+    const { id } = await addWantedPost();
+
+    const items = await listAll(owner, `/wanted-posts/${id}/facility-fits`);
+
+    expect(getIds(items)).toEqual(getIds([...exact, ...partial]));
+  });
+
+  it('returns 404 for a hidden post', async () => {
+    const { owner, addWantedPost } = await startMarket();
+    const { id } = await addWantedPost({ hidden: true });
+
+    const { body } = await owner.get(`/wanted-posts/${id}/facility-fits`).expect(404);
 
     expect(body.error.code).toBe('not_found');
   });
