@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { listAlerts, markAlertsRead } from '../api/alerts';
 import { invalidateResources } from '../api/queryClient';
 import { useIsOnline } from '../store/connectivityStore';
@@ -16,19 +16,25 @@ export function useUnreadAlertCount() {
 }
 
 /**
- * Marks `alerts` as read while their screen is in view. The list is not refetched, so the member
- * can still tell which ones are new.
+ * Marks `alerts` as read while their screen is in view. Returns `isNew(alert)`, which stays true
+ * for those alerts until the screen closes.
  */
-export function useMarkAlertsRead(alerts) {
+export function useMarkAlertsRead(alerts = []) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const newestUnreadAt = alerts?.find((alert) => !alert.isRead)?.createdAt;
+  const [markedIds, setMarkedIds] = useState([]);
+  const unreadAlerts = alerts.filter((alert) => !alert.isRead);
+  const newestUnreadAt = unreadAlerts[0]?.createdAt;
+
   const { mutate } = useMutation({
     mutationFn: markAlertsRead,
-    onSuccess: () => invalidateResources('unread-counts'),
+    onMutate: () => setMarkedIds((ids) => [...ids, ...unreadAlerts.map((alert) => alert.id)]),
+    onSuccess: () => invalidateResources('alerts', 'unread-counts'),
   });
 
   useEffect(() => {
     if (isFocused && isOnline && newestUnreadAt) mutate(newestUnreadAt);
   }, [isFocused, isOnline, newestUnreadAt, mutate]);
+
+  return (alert) => !alert.isRead || markedIds.includes(alert.id);
 }

@@ -2,6 +2,7 @@ import capitalize from 'lodash/capitalize';
 import { getToday } from './dates';
 import {
   formatDate,
+  formatDateRange,
   formatMoney,
   formatNumber,
   formatWholeDollars,
@@ -18,8 +19,8 @@ export function formatOpening({ availableFrom, availableUntil }) {
 
 /** "Now – open-ended" or "Mar 1 – Sep 1". */
 export function formatAvailability({ availableFrom, availableUntil }) {
-  const start = availableFrom <= getToday() ? 'Now' : formatDate(availableFrom);
-  return `${start} – ${availableUntil ? formatDate(availableUntil) : 'open-ended'}`;
+  if (availableFrom > getToday()) return formatDateRange(availableFrom, availableUntil);
+  return `Now – ${availableUntil ? formatDate(availableUntil) : 'open-ended'}`;
 }
 
 /** "Hamilton Co.", from "Hamilton County, IA". */
@@ -38,17 +39,17 @@ export function formatRate(rateCents) {
   return `${formatMoney(rateCents)} / space / yr`;
 }
 
-/** "About $32,351 for your dates · IA median $40 / space", or "" with neither figure. */
-export function formatCostComparison({ estimatedCostCents, stateMedianRateCents, state }) {
-  return joinDetails(
-    estimatedCostCents && `About ${formatWholeDollars(estimatedCostCents)} for your dates`,
-    stateMedianRateCents && `${state} median ${formatWholeDollars(stateMedianRateCents)} / space`,
-  );
-}
-
 /** "Chores, utilities and manure handling", or "" when the rate includes nothing. */
 export function formatRateInclusions(rateIncludes) {
   const labels = rateIncludes.map((inclusion) => LABELS.RateInclusion[inclusion]);
   const lastLabel = labels.pop() ?? '';
   return capitalize(labels.length > 0 ? `${labels.join(', ')} and ${lastLabel}` : lastLabel);
+}
+
+/** "IA median $40 · Chores included", or "" with neither. */
+export function formatRateTerms({ stateMedianRateCents, state, rateIncludes }) {
+  return joinDetails(
+    stateMedianRateCents && `${state} median ${formatWholeDollars(stateMedianRateCents)}`,
+    rateIncludes.length > 0 && `${formatRateInclusions(rateIncludes)} included`,
+  );
 }

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../../src/components/Button';
 import ExploreList from '../../../src/components/explore/ExploreList';
 import ExploreMap from '../../../src/components/explore/ExploreMap';
 import ExploreToolbar from '../../../src/components/explore/ExploreToolbar';
@@ -13,6 +14,7 @@ import { useActionGate } from '../../../src/hooks/useActionGate';
 import { useExploreSearch } from '../../../src/hooks/useExploreSearch';
 import { setSearch } from '../../../src/store/searchStore';
 import { COLORS, RADII, SPACING } from '../../../src/theme';
+import { formatNumber } from '../../../src/utils/formatters';
 import { toSearchParams } from '../../../src/utils/searchCriteria';
 
 // The height of the search pill and the toolbar, until they have been measured.
@@ -30,13 +32,24 @@ export default function ExploreScreen() {
 
   const handleEditSearch = gateAction(() => setIsSheetVisible(true));
 
+  const isMatchSearch = ({ headCount }) => search.listingType === 'facility' && headCount !== null;
+  const openMatches = (criteria) =>
+    router.push({ pathname: '/matches', params: toSearchParams(criteria) });
+
   const handleSearch = (criteria, center) => {
     setIsSheetVisible(false);
     setSearch(criteria, center);
-    if (search.listingType === 'facility' && criteria.headCount) {
-      router.push({ pathname: '/matches', params: toSearchParams(criteria) });
-    }
+    if (isMatchSearch(criteria)) openMatches(criteria);
   };
+
+  // The map and the list show barns of every size, so the head count's results stay one tap away.
+  const matchesButton = isMatchSearch(search.criteria) && (
+    <Button
+      compact
+      label={`See matches for ${formatNumber(search.criteria.headCount)} head`}
+      onPress={() => openMatches(search.criteria)}
+    />
+  );
 
   return (
     <Screen fullBleed>
@@ -57,10 +70,11 @@ export default function ExploreScreen() {
         <StatusBanners style={styles.banner} />
       </View>
       {view === 'map' ? (
-        <ExploreMap ref={mapRef} search={search} topInset={controlsHeight} />
+        <ExploreMap ref={mapRef} search={search} topInset={controlsHeight} action={matchesButton} />
       ) : (
         <ExploreList
           search={search}
+          header={matchesButton}
           onEditSearch={handleEditSearch}
           onShowMap={() => setView('map')}
         />

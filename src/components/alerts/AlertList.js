@@ -22,14 +22,14 @@ export default function AlertList({ header }) {
   const router = useRouter();
   const { activeRole } = useProfile();
   const query = useAlerts();
-  useMarkAlertsRead(query.data);
+  const isNew = useMarkAlertsRead(query.data);
   const { message, label, href } = NEXT_STEPS_BY_ROLE[activeRole];
 
   return (
     <PagedList
       query={query}
       header={header}
-      renderItem={({ item }) => <AlertRow alert={item} />}
+      renderItem={({ item }) => <AlertRow alert={item} isNew={isNew(item)} />}
       emptyState={
         <EmptyState
           icon="bell-outline"

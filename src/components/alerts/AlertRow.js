@@ -15,13 +15,13 @@ function formatReason({ savedSearch, ownWantedPost, ownFacility }) {
   return `Fits your search for ${formatNumber(headCount)} head near ${formatTown(center)}`;
 }
 
-export default function AlertRow({ alert }) {
+export default function AlertRow({ alert, isNew }) {
   const { facility, wantedPost, savedSearch, ownWantedPost, ownFacility } = alert;
 
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        {!alert.isRead && <Badge label="New" tone="green" icon="bell-ring-outline" />}
+        {isNew && <Badge label="New" tone="green" icon="bell-ring-outline" />}
         <Text variant="label" style={styles.reason}>
           {formatReason(alert)}
         </Text>

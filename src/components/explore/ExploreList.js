@@ -13,7 +13,7 @@ const EMPTY_STATES = {
 };
 
 /** `search` is a `useExploreSearch` result. */
-export default function ExploreList({ search, onEditSearch, onShowMap }) {
+export default function ExploreList({ search, header, onEditSearch, onShowMap }) {
   const { listingType, criteria, filters } = search;
   const { isVerified } = useProfile();
 
@@ -37,6 +37,7 @@ export default function ExploreList({ search, onEditSearch, onShowMap }) {
       listingType={listingType}
       params={{ radiusMiles: criteria.radiusMiles, ...filters }}
       criteria={criteria}
+      header={header}
       emptyState={
         <EmptyState
           {...EMPTY_STATES[listingType]}

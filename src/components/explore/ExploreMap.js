@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { showVerificationNotice } from '../../hooks/useActionGate';
 import { useMapPins } from '../../hooks/useMapPins';
 import { useProfile } from '../../hooks/useProfile';
-import { SPACING } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 import { getClusterArea, getZoomedOutArea } from '../../utils/mapPins';
 import MapStatus from './MapStatus';
 import PinMap from './PinMap';
@@ -12,11 +12,15 @@ import SelectedPinCard from './SelectedPinCard';
 
 const OWN_FACILITY_LAYER = { listingType: 'facility', scope: 'own' };
 
+// High enough to leave the map provider's attribution visible.
+const OVERLAY_BOTTOM = 28;
+
 /**
  * `search` is a `useExploreSearch` result, and `topInset` the height of the controls over the map.
+ * `action` floats at the bottom while no pin is selected.
  * `ref.showCenter(zipCode)` fits the search radius around that ZIP code.
  */
-export default function ExploreMap({ ref, search, topInset }) {
+export default function ExploreMap({ ref, search, topInset, action }) {
   const { listingType, center, criteria, filters } = search;
   const router = useRouter();
   const { isVerified } = useProfile();
@@ -61,7 +65,7 @@ export default function ExploreMap({ ref, search, topInset }) {
       <PinMap
         ref={mapRef}
         area={getSearchArea(center)}
-        insets={{ top: topInset, bottom: SPACING.lg }}
+        insets={{ top: topInset, bottom: OVERLAY_BOTTOM + (action ? SIZES.control : 0) }}
         pins={pins}
         selectedPin={selectedPin}
         onPinPress={handlePinPress}
@@ -80,6 +84,7 @@ export default function ExploreMap({ ref, search, topInset }) {
             onZoomOut={() => mapRef.current.fitArea(getZoomedOutArea(viewport.bounds))}
           />
         )}
+        {!selectedPin && action}
       </View>
     </View>
   );
@@ -90,7 +95,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.lg,
     right: SPACING.lg,
-    bottom: SPACING.md,
+    bottom: OVERLAY_BOTTOM,
+    gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
 });

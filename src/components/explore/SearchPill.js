@@ -38,7 +38,7 @@ export default function SearchPill({ search, onPress }) {
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.4}>
           {summary}
         </Text>
       </View>

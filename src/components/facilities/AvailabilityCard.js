@@ -14,12 +14,13 @@ function getSpanStyle({ start, end }) {
 }
 
 function formatWindow({ availableFrom, availableUntil }, today) {
-  if (availableUntil && availableUntil < today)
-    return `Was open until ${formatDate(availableUntil)}`;
-  const start = availableFrom <= today ? 'Open now' : `Open from ${formatDate(availableFrom)}`;
-  return availableUntil
-    ? `${start} through ${formatDate(availableUntil)}`
-    : `${start}, no end date`;
+  const hasOpened = availableFrom <= today;
+  if (!availableUntil) {
+    return `Open ${hasOpened ? 'now' : `from ${formatDate(availableFrom)}`}, no end date`;
+  }
+  if (availableUntil < today) return `Was open until ${formatDate(availableUntil)}`;
+  if (hasOpened) return `Open now through ${formatDate(availableUntil)}`;
+  return `Open ${formatDateRange(availableFrom, availableUntil)}`;
 }
 
 // The two spacers center the label over the span, and keep it inside the card at either end.

@@ -2,8 +2,9 @@ import { useOpenFacility } from '../../hooks/useFacility';
 import { formatOpening, formatRate, formatShortArea } from '../../utils/facilityFormatters';
 import { formatDistance, formatNumber, joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
+import { getListingBadge } from '../../utils/listings';
 import ListRow from '../ListRow';
-import { getStatusBadge, OWN_BADGE } from './facilityBadges';
+import { OWN_BADGE } from './facilityBadges';
 
 function getBadges(facility, statusBadge) {
   const { askingRateCents, biosecurity } = facility;
@@ -26,7 +27,7 @@ function getBadges(facility, statusBadge) {
 export default function FacilityCard({ facility, search, onPress, badges, ...rowProps }) {
   const openFacility = useOpenFacility(search);
   const { owner, areaName, distanceMiles } = facility;
-  const statusBadge = getStatusBadge(facility);
+  const statusBadge = getListingBadge('facility', facility);
 
   return (
     <ListRow

@@ -1,6 +1,7 @@
 import { formatHeadDifference } from '../../utils/facilityFormatters';
 import { formatDaysAgo, formatMoney, formatNumber, joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
+import { getListingBadge } from '../../utils/listings';
 import Banner from '../Banner';
 import Card from '../Card';
 import AuthorHeader from '../listing-detail/AuthorHeader';
@@ -8,7 +9,6 @@ import ListingNotice from '../listings/ListingNotice';
 import StatTileRow from '../StatTileRow';
 import Text from '../Text';
 import AvailabilityCard from './AvailabilityCard';
-import { getStatusBadge } from './facilityBadges';
 import FeaturesCard from './FeaturesCard';
 import RateCard from './RateCard';
 
@@ -45,7 +45,7 @@ export default function FacilityDetails({ facility, search }) {
         member={facility.owner}
         areaName={facility.areaName}
         distanceMiles={facility.distanceMiles}
-        badge={getStatusBadge(facility)}
+        badge={getListingBadge('facility', facility)}
       />
       {facility.isOwn && <OwnFacilityNotices facility={facility} />}
       <StatTileRow tiles={getTiles(facility, search)} />

@@ -21,7 +21,7 @@ export default function ApproximateAreaMap({ listing, children }) {
   const height = topInset + Math.min(MAX_HEIGHT, window.height * MAX_WINDOW_FRACTION);
 
   return (
-    <View style={[{ height }, !children && styles.card]}>
+    <View style={[{ height }, children ? styles.header : styles.card]}>
       <MapView
         area={circle}
         circles={[circle]}
@@ -37,6 +37,7 @@ export default function ApproximateAreaMap({ listing, children }) {
 }
 
 const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1, borderBottomColor: COLORS.border },
   card: {
     overflow: 'hidden',
     borderRadius: RADII.card,

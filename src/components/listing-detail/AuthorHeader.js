@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: 2,
   },
   title: { flexShrink: 1 },
   record: { flexDirection: 'row', alignItems: 'center', gap: 6 },

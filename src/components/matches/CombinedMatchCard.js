@@ -3,11 +3,7 @@ import uniqBy from 'lodash/uniqBy';
 import { useActionGate } from '../../hooks/useActionGate';
 import { useOpenFacility } from '../../hooks/useFacility';
 import { COLORS, SERIES_COLORS } from '../../theme';
-import {
-  formatAvailability,
-  formatCostComparison,
-  formatHeadDifference,
-} from '../../utils/facilityFormatters';
+import { formatAvailability, formatHeadDifference } from '../../utils/facilityFormatters';
 import { formatDistance, formatNumber } from '../../utils/formatters';
 import { toSearchParams } from '../../utils/searchCriteria';
 import Button from '../Button';
@@ -28,12 +24,11 @@ function formatSharedWindow(match) {
 }
 
 export default function CombinedMatchCard({ match, search }) {
-  const { facilities, spreadMiles, totalCapacityHead, headDifference } = match;
+  const { facilities, spreadMiles, totalCapacityHead, headDifference, estimatedCostCents } = match;
   const router = useRouter();
   const openFacility = useOpenFacility(search);
   const { gateAction } = useActionGate();
   const otherFacilities = facilities.filter((facility) => !facility.isOwn);
-  const costComparison = formatCostComparison(match);
 
   const handleContact = () => {
     const { headCount, startDate, endDate, wantedPostId } = search;
@@ -63,7 +58,7 @@ export default function CombinedMatchCard({ match, search }) {
           onPress={() => openFacility(facility)}
         />
       ))}
-      {costComparison ? <CostLine text={costComparison} /> : null}
+      {estimatedCostCents ? <CostLine estimatedCostCents={estimatedCostCents} /> : null}
       {otherFacilities.length > 0 && (
         <Button
           compact

@@ -9,42 +9,38 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
+const DOT_SIZE = 10;
+
 export default function CombinedSiteRow({ facility, color, onPress }) {
   const { owner, isOwn, barnType, distanceMiles, askingRateCents, capacityHead } = facility;
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.dot, { backgroundColor: color }]} />
-      <View style={styles.texts}>
-        <View style={styles.titleRow}>
-          <Text numberOfLines={2} style={styles.title}>
-            {owner.pseudonym}
-          </Text>
+      <View style={styles.titleRow}>
+        <View style={[styles.dot, { backgroundColor: color }]} />
+        <View style={styles.name}>
+          <Text style={styles.pseudonym}>{owner.pseudonym}</Text>
           {isOwn && <Badge {...OWN_BADGE} />}
         </View>
-        <Text variant="caption">
-          {joinDetails(
-            LABELS.BarnType[barnType],
-            formatDistance(distanceMiles),
-            askingRateCents && formatRate(askingRateCents),
-          )}
-        </Text>
+        <Text variant="strong">{formatNumber(capacityHead)}</Text>
+        <Icon name="chevron-right" size={20} color={COLORS.textSecondary} />
       </View>
-      <Text variant="strong">{formatNumber(capacityHead)}</Text>
-      <Icon name="chevron-right" size={20} color={COLORS.textSecondary} />
+      <Text variant="caption" style={styles.details}>
+        {joinDetails(
+          LABELS.BarnType[barnType],
+          formatDistance(distanceMiles),
+          askingRateCents && formatRate(askingRateCents),
+        )}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  dot: { width: 10, height: 10, borderRadius: RADII.pill },
-  texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  title: { flexShrink: 1 },
+  row: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADII.pill },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  pseudonym: { flexShrink: 1 },
+  details: { marginLeft: DOT_SIZE + SPACING.sm },
 });

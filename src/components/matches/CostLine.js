@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../theme';
+import { formatWholeDollars } from '../../utils/formatters';
 import Icon from '../Icon';
 import Text from '../Text';
 
-export default function CostLine({ text }) {
+export default function CostLine({ estimatedCostCents }) {
   return (
     <View style={styles.line}>
       <Icon name="cash-multiple" size={18} color={COLORS.textSecondary} />
-      <Text variant="caption" style={styles.text}>
-        {text}
+      <Text variant="label" style={styles.text}>
+        About {formatWholeDollars(estimatedCostCents)} for your dates
       </Text>
     </View>
   );

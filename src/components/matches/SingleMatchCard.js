@@ -1,20 +1,21 @@
+import { View } from 'react-native';
 import { COLORS } from '../../theme';
 import {
   formatAvailability,
-  formatCostComparison,
   formatHeadDifference,
   formatRate,
-  formatRateInclusions,
+  formatRateTerms,
 } from '../../utils/facilityFormatters';
 import { formatDistance, joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
 import FacilityCard from '../facilities/FacilityCard';
+import Text from '../Text';
 import CostLine from './CostLine';
 
 /** An exact match, or a near match when it has a `nearReason`. */
 export default function SingleMatchCard({ facility, nearReason, search }) {
-  const { barnType, distanceMiles, headDifference, askingRateCents, rateIncludes } = facility;
-  const costComparison = formatCostComparison(facility);
+  const { barnType, distanceMiles, headDifference, askingRateCents, estimatedCostCents } = facility;
+  const rateTerms = formatRateTerms(facility);
 
   return (
     <FacilityCard
@@ -28,10 +29,14 @@ export default function SingleMatchCard({ facility, nearReason, search }) {
         nearReason && { label: nearReason, tone: 'amber' },
         { label: formatAvailability(facility), tone: nearReason ? 'slate' : 'green' },
         askingRateCents && { label: formatRate(askingRateCents) },
-        rateIncludes.length > 0 && { label: `${formatRateInclusions(rateIncludes)} included` },
       ]}
     >
-      {costComparison && <CostLine text={costComparison} />}
+      {(rateTerms || estimatedCostCents) && (
+        <View>
+          {rateTerms ? <Text variant="caption">{rateTerms}</Text> : null}
+          {estimatedCostCents ? <CostLine estimatedCostCents={estimatedCostCents} /> : null}
+        </View>
+      )}
     </FacilityCard>
   );
 }

@@ -15,22 +15,8 @@ import { useFacility } from '../../../../src/hooks/useFacility';
 import { useOpenEditor } from '../../../../src/hooks/useOpenEditor';
 import { parseSearchParams } from '../../../../src/utils/searchCriteria';
 
-const WITHDRAWN_STATUSES = [403, 404];
-
-export default function FacilityDetailScreen() {
-  const { id, wantedPostId, ...params } = useLocalSearchParams();
-  const search = parseSearchParams(params);
-  const query = useFacility(id, search);
-  const openEditor = useOpenEditor('facility', id);
-  const facility = query.data;
-
-  if (!facility || WITHDRAWN_STATUSES.includes(query.error?.status)) {
-    return (
-      <Screen header={<BackHeader title="Barn" />}>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
+function LoadedFacility({ facility, search, wantedPostId, onRefresh }) {
+  const openEditor = useOpenEditor('facility', facility.id);
 
   const footer = !facility.isRemoved && (
     <ActionBar>
@@ -50,12 +36,37 @@ export default function FacilityDetailScreen() {
     <Screen fullBleed footer={footer}>
       <ApproximateAreaMap listing={facility}>
         <BackButton variant="floating" />
-        {!facility.isOwn && <FlagButton targetType="facility" targetId={id} variant="floating" />}
+        {!facility.isOwn && (
+          <FlagButton targetType="facility" targetId={facility.id} variant="floating" />
+        )}
       </ApproximateAreaMap>
       <StatusBanners />
-      <ScrollBody onRefresh={query.refetch}>
+      <ScrollBody onRefresh={onRefresh}>
         <FacilityDetails facility={facility} search={search} />
       </ScrollBody>
     </Screen>
+  );
+}
+
+function renderFrame(content) {
+  return <Screen header={<BackHeader title="Barn" />}>{content}</Screen>;
+}
+
+export default function FacilityDetailScreen() {
+  const { id, wantedPostId, ...params } = useLocalSearchParams();
+  const search = parseSearchParams(params);
+  const query = useFacility(id, search);
+
+  return (
+    <QueryState query={query} renderFrame={renderFrame}>
+      {(facility) => (
+        <LoadedFacility
+          facility={facility}
+          search={search}
+          wantedPostId={wantedPostId}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryState>
   );
 }
