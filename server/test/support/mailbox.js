@@ -18,7 +18,8 @@ export async function startMailbox() {
     },
     onRcptTo(address, session, callback) {
       const responseCode = mailbox.refusalCode;
-      callback(responseCode && Object.assign(new Error('Recipient refused'), { responseCode }));
+      const refusal = new Error(`Recipient ${address.address} refused`);
+      callback(responseCode && Object.assign(refusal, { responseCode }));
     },
     async onData(stream, session, callback) {
       const { subject, text } = await simpleParser(stream);

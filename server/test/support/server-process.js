@@ -8,6 +8,7 @@ import { getDatabasePath } from '../../src/data-directory.js';
 import { openDatabase } from '../../src/database/database.js';
 import { systemClock } from '../../src/time.js';
 import { createApiClient } from './api-client.js';
+import { createUser } from './factories.js';
 import { startMailbox } from './mailbox.js';
 import { createTemporaryDirectory } from './test-server.js';
 
@@ -41,6 +42,11 @@ export function withFileContext(environment, work) {
   } finally {
     database.close();
   }
+}
+
+/** Adds a signed-in user to the database file. Pass the result to a server's `connectUser`. */
+export function seedUser(environment, profile) {
+  return withFileContext(environment, (context) => createUser({ context }, profile));
 }
 
 function spawnScript(scriptPath, scriptArguments, environment) {
@@ -77,10 +83,9 @@ export async function startServerProcess(environment) {
   const origin = `http://127.0.0.1:${port}`;
   return {
     origin,
-    port,
     ...createApiClient(origin),
-    /** The API client of a user who signed in before this process started. */
-    getClient: (user) => createApiClient(origin, user.accessToken),
+    /** Points a user from `seedUser` at this process. */
+    connectUser: (user) => ({ ...user, ...createApiClient(origin, user.accessToken) }),
     signal(signalName) {
       child.kill(signalName);
       return exit;

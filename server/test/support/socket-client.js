@@ -20,6 +20,14 @@ export async function connectSocket(server, { accessToken }) {
   });
 
   const emit = (eventName, payload) => socket.emitWithAck(eventName, payload);
+
+  /** Every event that the server has emitted to this socket so far. */
+  async function listEvents() {
+    // Packets arrive in order, so an acknowledgement or a disconnection follows every earlier event.
+    if (socket.connected) await Promise.any([emit('read', {}), disconnection]);
+    return events;
+  }
+
   return {
     socket,
     events,
@@ -29,11 +37,10 @@ export async function connectSocket(server, { accessToken }) {
     sendMessage: (conversation, text, clientId = randomUUID()) =>
       emit('message:send', { conversationId: conversation.id, clientId, text }),
 
-    /** The payloads of `eventName` that the server has emitted so far. */
+    listEvents,
     async listPayloads(eventName) {
-      // Packets arrive in order, so an acknowledgement follows every earlier event.
-      await emit('read', {});
-      return events.filter(({ name }) => name === eventName).map(({ payload }) => payload);
+      const namedEvents = (await listEvents()).filter(({ name }) => name === eventName);
+      return namedEvents.map(({ payload }) => payload);
     },
   };
 }
