@@ -12,7 +12,7 @@ import {
   withFileContext,
 } from '../support/server-process.js';
 import { connectSocket } from '../support/socket-client.js';
-import { createTemporaryDirectory } from '../support/test-server.js';
+import { createTemporaryDirectory, startTestServer } from '../support/test-server.js';
 
 const runServer = (environment) => runScript('src/index.js', [], environment);
 
@@ -99,5 +99,26 @@ describe('SIGTERM', () => {
     expect(disconnectReason).toBe('transport close');
     expect(response.statusCode).toBe(201);
     expect((await exit).exitCode).toBe(0);
+  });
+});
+
+describe('stopping', () => {
+  // The timeout is below the 30 s for which ws waits on a close frame.
+  it('does not wait for a WebSocket peer that has gone silent', { timeout: 25_000 }, async () => {
+    const server = await startTestServer();
+    const upgradeRequest = request(`${server.origin}/socket.io/?EIO=4&transport=websocket`, {
+      headers: {
+        Connection: 'Upgrade',
+        Upgrade: 'websocket',
+        'Sec-WebSocket-Version': 13,
+        'Sec-WebSocket-Key': Buffer.alloc(16).toString('base64'),
+      },
+    });
+    const [, silentConnection] = await once(upgradeRequest.end(), 'upgrade');
+
+    await server.stop();
+
+    expect(server.context.database.connection.open).toBe(false);
+    silentConnection.destroy();
   });
 });

@@ -61,5 +61,5 @@ export async function startTestServer(settingOverrides) {
   onTestFinished(() => Promise.all([stop(), mailbox.stop()]));
 
   const origin = `http://127.0.0.1:${port}`;
-  return { origin, context, clock, mailbox, logLines, ...createApiClient(origin) };
+  return { origin, stop, context, clock, mailbox, logLines, ...createApiClient(origin) };
 }
