@@ -1,4 +1,4 @@
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 
 export const COLORS = {
   page: '#F8FAFC',
@@ -77,9 +77,9 @@ export const SHADOWS = {
 };
 
 export const PAPER_THEME = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: COLORS.primary,
     onPrimary: COLORS.onPrimary,
     background: COLORS.page,
