@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { readStoredSession, setSession } from '../store/sessionStore';
 import { clearQueryCache, restoreQueryCache } from './queryPersistence';
 
@@ -13,7 +14,12 @@ export async function restoreSession() {
   await (session ? startSession(session) : setSession(null));
 }
 
-/** Removes the tokens and the cached data from this phone. */
+/** Removes the tokens, the cached data and the cached photos from this phone. */
 export async function endSession() {
-  await Promise.all([clearQueryCache(), setSession(null)]);
+  await Promise.all([
+    clearQueryCache(),
+    setSession(null),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
 }

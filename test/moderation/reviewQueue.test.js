@@ -42,7 +42,7 @@ const FLAGGED_CLASSIFIED = {
   isAuthorSuspended: false,
   reasons: ['Spam or scam', 'Spam or scam'],
   createdAt: Date.now(),
-  classified: buildClassified(),
+  classified: buildClassified({ thumbnailUrls: ['/api/v1/photos/sample-thumbnail.jpg'] }),
 };
 
 async function renderQueue(queueName) {
@@ -125,6 +125,12 @@ describe('flagged content', () => {
 
     expect(screen.getByText('Stainless wet-dry feeders')).toBeOnTheScreen();
     expect(screen.getByText('Spam or scam (2)')).toBeOnTheScreen();
+  });
+
+  it("shows a classified's photos", async () => {
+    await renderQueue('Flagged');
+
+    expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
   });
 
   it('removes the content after a confirmation', async () => {

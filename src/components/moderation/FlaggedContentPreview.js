@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { formatMoney, formatNumber, joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
+import ServerPhoto from '../photos/ServerPhoto';
 import Text from '../Text';
 
 function getPreview({ facility, wantedPost, classified, message }) {
@@ -25,20 +26,34 @@ function getPreview({ facility, wantedPost, classified, message }) {
       title: classified.title,
       details: joinDetails(price, classified.areaName),
       body: classified.body,
+      photoUrls: classified.thumbnailUrls,
     };
   }
   return { body: message?.text };
 }
 
-/** Everything that the author wrote, so that a moderator can decide without leaving the queue. */
+/** Everything that the author posted, so that a moderator can decide without leaving the queue. */
 export default function FlaggedContentPreview({ content }) {
-  const { title, details, body } = getPreview(content);
+  const { title, details, body, photoUrls = [] } = getPreview(content);
 
   return (
     <View style={styles.preview}>
       {title ? <Text variant="strong">{title}</Text> : null}
       {details ? <Text variant="caption">{details}</Text> : null}
       {body ? <Text>{body}</Text> : null}
+      {photoUrls.length > 0 && (
+        <View style={styles.photos}>
+          {photoUrls.map((url, index) => (
+            <ServerPhoto
+              key={url}
+              url={url}
+              label={`Photo ${index + 1}`}
+              contentFit="contain"
+              style={styles.photo}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -50,4 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     backgroundColor: COLORS.input,
   },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  photo: { width: '48%', aspectRatio: 4 / 3, borderRadius: RADII.badge },
 });
