@@ -1,7 +1,7 @@
 import minBy from 'lodash-es/minBy.js';
 import partition from 'lodash-es/partition.js';
 import { getDividingPlane } from './sites.js';
-import { countByCapacity, getCapacityScale } from './viable-sites.js';
+import { countByCapacity, FEW_CAPACITIES_COUNT, getCapacityScale } from './viable-sites.js';
 
 const SCALE_SAMPLE_SIZE = 24;
 
@@ -30,7 +30,7 @@ function partitionBySparserHalf(sites) {
  *   there is at least one, and the others.
  */
 export function partitionRareSites(sites) {
-  const capacityCounts = countByCapacity(sites);
+  const capacityCounts = countByCapacity(sites, FEW_CAPACITIES_COUNT);
   if (capacityCounts) return partitionByRarestCapacity(sites, capacityCounts);
 
   // Two samples, because one may contain the irregular capacity itself.

@@ -5,11 +5,14 @@
  * @typedef {{ siteCount: number, min: number, max: number }} Target
  * @typedef {{ smallest: number, largest: number, step: number }} CapacityScale
  */
+import range from 'lodash-es/range.js';
 
-/** Up to this many distinct capacities, the subset-sum table is exact. */
-const MAX_EXACT_CAPACITIES = 24;
+export const FEW_CAPACITIES_COUNT = 24;
 
-/** Beyond that, capacities are rounded down into buckets, which keeps the table small. */
+/** The subset-sum table is exact for few capacities, and for more when each has this many sites. */
+const MIN_SITES_PER_CAPACITY = 40;
+
+/** Otherwise capacities are rounded down into buckets, which keeps the table small. */
 const BUCKET_COUNT = 48;
 
 function getGreatestCommonDivisor(first, second) {
@@ -38,12 +41,12 @@ export function getCapacityBounds({ siteCount, min, max }, { smallest, largest }
   return { min: min - (siteCount - 1) * largest, max: max - (siteCount - 1) * smallest };
 }
 
-/** Site counts by capacity, or null when there are too many capacities to treat one by one. */
-export function countByCapacity(sites) {
+/** Site counts by capacity, or null when there are more than `maxCount` capacities. */
+export function countByCapacity(sites, maxCount) {
   const counts = new Map();
   for (const { capacity } of sites) {
     counts.set(capacity, (counts.get(capacity) ?? 0) + 1);
-    if (counts.size > MAX_EXACT_CAPACITIES) return null;
+    if (counts.size > maxCount) return null;
   }
   return counts;
 }
@@ -80,7 +83,8 @@ function hasBitBetween(bits, from, to) {
 
 /** Groups capacities into buckets of `bucketWidth` head, with the site count of each used bucket. */
 function groupIntoBuckets(sites, { smallest, largest, step }) {
-  const capacityCounts = countByCapacity(sites);
+  const maxExactCount = Math.max(FEW_CAPACITIES_COUNT, sites.length / MIN_SITES_PER_CAPACITY);
+  const capacityCounts = countByCapacity(sites, maxExactCount);
   const stepsPerBucket = capacityCounts ? 1 : Math.ceil((largest - smallest) / step / BUCKET_COUNT);
   const bucketWidth = stepsPerBucket * step;
   const getBucket = (capacity) => Math.floor((capacity - smallest) / bucketWidth);
@@ -131,10 +135,26 @@ export function filterByScale(sites, target) {
     : sites.filter(({ capacity }) => capacity >= min && capacity <= max);
 }
 
-/** The thorough filter: `filterByScale`, then a subset-sum table. */
+/**
+ * Buckets hide the last digit, and most capacities are round. One odd capacity is enough to make the
+ * common divisor 1, while most last digits of the total stay out of reach.
+ */
+function canReachLastDigit(sites, { siteCount, min, max }) {
+  if (max - min >= 9) return true;
+  const digitCounts = new Uint32Array(10);
+  for (const { capacity } of sites) digitCounts[capacity % 10] += 1;
+  const digitSums = getReachableSums(digitCounts.entries(), siteCount);
+  return range(9 * siteCount + 1).some(
+    (sum) =>
+      hasBitBetween(digitSums, sum, sum) &&
+      range(min, max + 1).some((total) => (total - sum) % 10 === 0),
+  );
+}
+
+/** The thorough filter: `filterByScale`, the last digit of the total, then a subset-sum table. */
 export function filterViableSites(sites, target) {
   const boundedSites = filterByScale(sites, target);
-  if (boundedSites.length === 0) return [];
+  if (boundedSites.length === 0 || !canReachLastDigit(boundedSites, target)) return [];
   const viableSites = filterBySubsetSum(boundedSites, target);
   // Dropping many sites can leave others without partners.
   return viableSites.length <= sites.length / 2
