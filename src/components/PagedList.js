@@ -42,6 +42,7 @@ export default function PagedList({
     <FlashList
       data={items ?? []}
       keyExtractor={getItemId}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // FlashList anchors the first visible row by default, which hides a row added above it.

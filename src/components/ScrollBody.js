@@ -10,6 +10,7 @@ export default function ScrollBody({ onRefresh, contentStyle, children }) {
 
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl tintColor={COLORS.primary} {...refreshProps} />}
       contentContainerStyle={[

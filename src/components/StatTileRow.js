@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: '26%',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     borderWidth: 1,
