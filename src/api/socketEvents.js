@@ -25,16 +25,20 @@ export function subscribeToServerEvents(socket, { userId, showNotification }) {
   socket.on('message:new', ({ message, conversation }) => {
     storeMessage(message);
     storeConversation(conversation);
-    if (message.senderId === userId || conversation.id === getOpenConversationId()) return;
+    if (message.senderId === userId) return;
     restartQueries({ queryKey: UNREAD_COUNTS_KEY });
-    showNotification(createMessageNotification(message));
+    if (conversation.id !== getOpenConversationId()) {
+      showNotification(createMessageNotification(message));
+    }
   });
 
   socket.on('status:change', ({ conversation }) => {
     storeConversation(conversation);
     invalidateDealResources();
-    // A contract changes `allowedDealStatuses` in the listing's other threads, which get no event.
-    if (conversation.isAuthor) invalidateResources('conversations');
+    // A contract changes `allowedDealStatuses` in the barn's other threads, which get no event.
+    if (conversation.isAuthor && conversation.listingType === 'facility') {
+      invalidateResources('conversations');
+    }
   });
 
   socket.on('identity:shared', ({ conversation }) => storeConversation(conversation));

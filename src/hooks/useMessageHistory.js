@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { getHistory, getHistoryKey } from '../api/conversationCache';
 import { listMessages } from '../api/conversations';
+import { showErrorToast } from '../store/toastStore';
 import {
   addNewestPage,
   addOlderPage,
@@ -40,6 +41,7 @@ export function useMessageHistory({ id: conversationId, lastMessage }) {
         history?.olderCursor === cursor ? addOlderPage(history, page) : undefined,
       );
     },
+    onError: showErrorToast,
   });
 
   // The chat list supplies the last message of a thread that was never opened on this phone.
@@ -48,13 +50,14 @@ export function useMessageHistory({ id: conversationId, lastMessage }) {
     : EMPTY_HISTORY;
   const history = query.data ?? (query.isFetched ? fallbackHistory : undefined);
   const hasOlder = Boolean(history) && hasOlderMessages(history);
-  const olderRequest = history?.olderCursor ? olderPageRequest : query;
+  // Without a cursor, only the newest page's response can supply one.
+  const isLoadingOlder = history?.olderCursor ? olderPageRequest.isPending : query.isFetching;
 
   const loadOlder = () => {
-    if (!hasOlder || olderPageRequest.isPending) return;
+    if (!hasOlder || isLoadingOlder) return;
     if (history.olderCursor) olderPageRequest.mutate(history.olderCursor);
-    else query.refetch({ cancelRefetch: false });
+    else query.refetch();
   };
 
-  return { history, hasOlder, isOlderError: olderRequest.isError, loadOlder };
+  return { history, hasOlder, isLoadingOlder, loadOlder };
 }

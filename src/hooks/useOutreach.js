@@ -7,6 +7,7 @@ import { getFacility } from '../api/facilities';
 import { requestConfirmation } from '../store/confirmationStore';
 import { enqueueMessage } from '../store/outboxStore';
 import { showToast } from '../store/toastStore';
+import { getErrorMessage } from '../utils/errorMessages';
 import { formatCount } from '../utils/formatters';
 import { createIdentityConsent } from '../utils/identityConsent';
 import { SUBMIT_CANCELLED, useDraftForm } from './useDraftForm';
@@ -34,7 +35,7 @@ export function useOutreachFacilities(facilityIds) {
   });
 }
 
-export const getMessageFieldName = (facility) => `message_${facility.id}`;
+export const getMessageFieldName = (facilityId) => `message_${facilityId}`;
 
 /**
  * The form of first messages. `outcomes` holds `{ error }` or `{ conversationId }` by facility id.
@@ -81,22 +82,26 @@ export function useOutreachForm(recipients, wantedPostId) {
     const results = await Promise.all(
       remainingFacilities.map(async (facility) => [
         facility.id,
-        await contactOwner(facility, values[getMessageFieldName(facility)]),
+        await contactOwner(facility, values[getMessageFieldName(facility.id)]),
       ]),
     );
     setOutcomes({ ...outcomes, ...Object.fromEntries(results) });
 
-    const failureCount = results.filter(([, outcome]) => outcome.error).length;
-    if (failureCount === 0) return undefined;
-    showToast(`${formatCount(failureCount, 'message')} didn't go out`, 'error');
-    return SUBMIT_CANCELLED;
+    const failures = results.filter(([, outcome]) => outcome.error);
+    for (const [facilityId, { error }] of failures) {
+      form.setError(getMessageFieldName(facilityId), { message: getErrorMessage(error) });
+    }
+    return failures.length > 0 ? SUBMIT_CANCELLED : undefined;
   };
 
   const openChats = () => router.dismissTo('/chats');
 
   const mapFields = (getValue) =>
     Object.fromEntries(
-      recipients.map((recipient) => [getMessageFieldName(recipient.facility), getValue(recipient)]),
+      recipients.map((recipient) => [
+        getMessageFieldName(recipient.facility.id),
+        getValue(recipient),
+      ]),
     );
 
   const form = useDraftForm({

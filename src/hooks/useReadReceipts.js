@@ -7,8 +7,8 @@ import { useUserId } from '../store/sessionStore';
 
 const getIsAppFocused = () => focusManager.isFocused();
 
-/** While the thread is on screen, marks its loaded messages as read and mutes its notifications. */
-export function useReadReceipts({ id: conversationId, unread }, history) {
+/** While the thread is on screen, marks it as read up to `sequence` and mutes its notifications. */
+export function useReadReceipts({ id: conversationId, unread }, sequence) {
   const userId = useUserId();
   const socket = useConnectedSocket();
   const isScreenFocused = useIsFocused();
@@ -16,7 +16,6 @@ export function useReadReceipts({ id: conversationId, unread }, history) {
 
   const isOpen = isScreenFocused && isAppFocused;
   const hasUnread = unread[userId] > 0;
-  const sequence = history?.messages.at(-1)?.sequence;
 
   useEffect(() => {
     if (!isOpen) return undefined;

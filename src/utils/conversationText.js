@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { toCalendarDate } from './dates';
+import { formatShortArea } from './facilityFormatters';
 import { formatDate, formatNumber, formatTime, joinDetails } from './formatters';
 import { LABELS } from './labels';
 
@@ -19,9 +20,10 @@ export function formatBarnSize(headCount, barnType) {
   return `${formatNumber(headCount)}-head ${barnTypeLabel}`;
 }
 
-/** "2,400-head finisher · Story County, IA". An owner sees their own name for the barn instead. */
+/** "2,400-head finisher · Story Co.". An owner sees their own name for the barn instead. */
 export function formatConversationListing({ listingType, listing, ownFacility }) {
-  const { title, headCount, barnType, areaName } = listing;
+  const { title, headCount, barnType } = listing;
+  const areaName = formatShortArea(listing.areaName);
   if (listingType === 'classified') return title;
   if (listingType === 'wanted') {
     return joinDetails(`Wanted: ${formatNumber(headCount)} head`, areaName);

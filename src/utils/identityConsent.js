@@ -10,7 +10,7 @@ export function createIdentityConsent({ realName, company, phone }, wording) {
   return {
     icon: 'card-account-details-outline',
     title,
-    message: `Your address and email stay private. You can't take this back. ${recipientName} will see:`,
+    message: `${recipientName} will see these details, and you can't take them back. Your address and email stay private.`,
     details: [
       `Your name: ${realName}`,
       `Your company: ${company}`,

@@ -48,7 +48,8 @@ export function resetToNewestPage(history, { items, nextCursor }) {
 export function addNewestPage(history, page) {
   const joinedHistory = { ...history, messages: mergeMessages(page.items, history.messages) };
   const keepsOldestMessage = joinedHistory.messages[0]?.id === history.messages[0]?.id;
-  return keepsOldestMessage && !hasGap(joinedHistory)
+  const hasValidCursor = keepsOldestMessage && (history.olderCursor || !hasOlderMessages(history));
+  return hasValidCursor && !hasGap(joinedHistory)
     ? joinedHistory
     : resetToNewestPage(history, page);
 }

@@ -9,15 +9,15 @@ function getSuggestion(dealStatus, { label, status, manualStatus }) {
   if (dealStatus === 'under_contract' && status !== 'under_contract') {
     return {
       nextStatus: 'under_contract',
-      title: `Update ${label}?`,
-      message: `This deal is under contract, but your barn still shows as ${LABELS.FacilityStatus[status]}.`,
+      title: 'Is your barn taken now?',
+      message: `This deal is under contract, but ${label} still shows as ${LABELS.FacilityStatus[status]}.`,
     };
   }
   if (dealStatus === 'cancelled' && manualStatus === 'under_contract') {
     return {
       nextStatus: 'available',
-      title: `Is ${label} open again?`,
-      message: 'This deal was cancelled, but your barn still shows as Under Contract.',
+      title: 'Is your barn open again?',
+      message: `This deal was cancelled, but ${label} still shows as Under Contract.`,
     };
   }
   return null;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
 import ActionBar from '../ActionBar';
 import InputBox from '../forms/InputBox';
@@ -9,8 +8,9 @@ import Text from '../Text';
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
-export default function Composer({ conversationId, onSend }) {
-  const { text, error, changeText, sendDraft } = useMessageDraft(conversationId);
+/** `draft` is the result of `useMessageDraft`. */
+export default function Composer({ draft, onSend }) {
+  const { text, error, changeText, sendDraft } = draft;
   const [isFocused, setIsFocused] = useState(false);
 
   const handleSend = async () => {

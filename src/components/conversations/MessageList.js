@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { SIZES, SPACING } from '../../theme';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -16,9 +15,18 @@ const ANCHORING = {
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
 
-export default function MessageList({ ref, rows, hasOlder, isOlderError, onLoadOlder, onFlag }) {
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-
+/** `isScrolledUp` is true more than one screen above the latest message. */
+export default function MessageList({
+  ref,
+  rows,
+  hasOlder,
+  isLoadingOlder,
+  isScrolledUp,
+  unreadCount,
+  onLoadOlder,
+  onScrolledUpChange,
+  onFlag,
+}) {
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => <TimelineRow {...row} onFlag={onFlag} />,
     [onFlag],
@@ -26,18 +34,18 @@ export default function MessageList({ ref, rows, hasOlder, isOlderError, onLoadO
 
   const handleScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsFarFromEnd(distanceToEnd > layoutMeasurement.height);
+    onScrolledUpChange(distanceToEnd > layoutMeasurement.height);
   };
 
   // The header keeps its height in every state, because a change would shift the messages.
   const header = (
     <View style={styles.header}>
-      {hasOlder && !isOlderError && <ActivityIndicator aria-label="Loading earlier messages" />}
-      {hasOlder && isOlderError && (
+      {hasOlder && (
         <Button
           compact
           variant="text"
-          icon="refresh"
+          icon="history"
+          loading={isLoadingOlder}
           label="Load earlier messages"
           onPress={onLoadOlder}
         />
@@ -63,11 +71,12 @@ export default function MessageList({ ref, rows, hasOlder, isOlderError, onLoadO
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {isFarFromEnd && (
+      {isScrolledUp && (
         <IconButton
           variant="floating"
           icon="chevron-double-down"
           label="Go to the latest message"
+          badgeCount={unreadCount}
           onPress={() => ref.current.scrollToEnd({ animated: false })}
           style={styles.endButton}
         />

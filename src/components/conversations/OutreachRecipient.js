@@ -1,6 +1,5 @@
 import { getMessageFieldName } from '../../hooks/useOutreach';
 import { formatBarnSize } from '../../utils/conversationText';
-import { getErrorMessage } from '../../utils/errorMessages';
 import { formatShortArea } from '../../utils/facilityFormatters';
 import { formatNumber, joinDetails } from '../../utils/formatters';
 import TextField from '../forms/TextField';
@@ -20,16 +19,15 @@ export default function OutreachRecipient({ form, recipient: { facility, headCou
       title={owner.pseudonym}
       subtitle={joinDetails(formatBarnSize(capacityHead, barnType), formatShortArea(areaName))}
       figure={formatNumber(headCount)}
-      figureCaption="your head"
+      figureCaption="head"
       badges={[isSent && SENT_BADGE]}
     >
       {!isSent && (
         <TextField
           multiline
           form={form}
-          name={getMessageFieldName(facility)}
+          name={getMessageFieldName(facility.id)}
           label={`Message to ${owner.pseudonym}`}
-          error={outcome?.error && getErrorMessage(outcome.error)}
         />
       )}
     </ListRow>

@@ -21,11 +21,12 @@ const OFFLINE_MESSAGE = "You're offline. Messages send when you reconnect.";
 export default function Thread({ conversation }) {
   const insets = useSafeAreaInsets();
   const userId = useUserId();
-  const { history, hasOlder, isOlderError, loadOlder } = useMessageHistory(conversation);
+  const { history, hasOlder, isLoadingOlder, loadOlder } = useMessageHistory(conversation);
   const unsentMessages = useUnsentMessages(conversation.id);
   const listRef = useRef(null);
   const [flagTarget, setFlagTarget] = useState(null);
-  useReadReceipts(conversation, history);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useReadReceipts(conversation, isScrolledUp ? undefined : history?.messages.at(-1)?.sequence);
 
   const rows = useMemo(
     () => history && buildTimeline({ conversation, history, unsentMessages, userId }),
@@ -69,7 +70,10 @@ export default function Thread({ conversation }) {
             ref={listRef}
             rows={rows}
             hasOlder={hasOlder}
-            isOlderError={isOlderError}
+            isLoadingOlder={isLoadingOlder}
+            isScrolledUp={isScrolledUp}
+            unreadCount={conversation.unread[userId]}
+            onScrolledUpChange={setIsScrolledUp}
             onLoadOlder={loadOlder}
             onFlag={handleFlagMessage}
           />
