@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import StartConversationButton from '../../src/components/conversations/StartConversationButton';
+import {
+  buildClassified,
+  buildError,
+  buildFacility,
+  buildPage,
+  buildProfile,
+  buildWantedPost,
+} from '../support/fixtures';
+import { getRequests, mockApi } from '../support/mockApi';
+import { renderApp } from '../support/renderApp';
+import { buildConversation, mockThread, pressButton, runAndSettle } from './support';
+
+const START_LABEL = 'Start formal conversation';
+
+const getStartBodies = () => getRequests('post', '/conversations').map(({ body }) => body);
+
+async function renderButton(buttonProps, { conversations = [], profile } = {}) {
+  mockThread(buildConversation());
+  mockApi.onGet('/conversations').reply(200, buildPage(conversations));
+  mockApi.onPost('/conversations').reply(201, buildConversation());
+  const ListingScreen = () => (
+    <StartConversationButton listingType="facility" listing={buildFacility()} {...buttonProps} />
+  );
+
+  const app = await renderApp('/listing', {
+    profile,
+    routes: { '(member)/listing': ListingScreen },
+  });
+  await runAndSettle();
+  return app;
+}
+
+describe('on a barn', () => {
+  it.each([
+    [null, []],
+    ['515-555-0101', ['Your phone: 515-555-0101']],
+  ])('lists exactly what is shared when the phone is %s', async (phone, phoneLines) => {
+    const { user } = await renderButton({}, { profile: buildProfile({ phone }) });
+
+    await pressButton(user, START_LABEL);
+
+    expect(screen.getAllByText(/^Your \w+:/).map(({ props }) => props.children)).toEqual([
+      'Your name: Sample Grower',
+      'Your company: Example Farms LLC',
+      ...phoneLines,
+    ]);
+  });
+
+  it('starts nothing without consent', async () => {
+    const { user } = await renderButton();
+
+    await pressButton(user, START_LABEL);
+    await pressButton(user, 'Cancel');
+
+    expect(getStartBodies()).toEqual([]);
+  });
+
+  it('opens the thread after consent', async () => {
+    const { user } = await renderButton();
+
+    await pressButton(user, START_LABEL);
+    await pressButton(user, 'Share and start');
+
+    expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  it('links the thread to the Wanted post that the search came from', async () => {
+    const { user } = await renderButton({ wantedPostId: 'wanted-post-1' });
+
+    await pressButton(user, START_LABEL);
+    await pressButton(user, 'Share and start');
+
+    expect(getStartBodies()).toEqual([
+      {
+        listingType: 'facility',
+        listingId: 'facility-1',
+        shareIdentity: true,
+        wantedPostId: 'wanted-post-1',
+      },
+    ]);
+  });
+
+  it('shows the reason for a refusal', async () => {
+    const { user } = await renderButton();
+    mockApi.onPost('/conversations').reply(409, buildError('member_blocked'));
+
+    await pressButton(user, START_LABEL);
+    await pressButton(user, 'Share and start');
+
+    expect(screen.getByText("You and this member can't contact each other.")).toBeOnTheScreen();
+  });
+
+  it('opens an active thread without a second consent', async () => {
+    const { user } = await renderButton({}, { conversations: [buildConversation()] });
+
+    await pressButton(user, 'Open conversation');
+
+    expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+  });
+
+  it('offers a new thread after a cancelled deal', async () => {
+    await renderButton({}, { conversations: [buildConversation({ dealStatus: 'cancelled' })] });
+
+    expect(screen.getByRole('button', { name: START_LABEL })).toBeOnTheScreen();
+  });
+});
+
+describe('on a Wanted post', () => {
+  it.each([
+    [/^Home north/, 'facility-1'],
+    [/^No barn/, undefined],
+  ])('sends the choice %s as facilityId %s', async (optionName, expectedFacilityId) => {
+    mockApi.onGet('/facilities').reply(200, buildPage([buildFacility({ label: 'Home north' })]));
+    const { user } = await renderButton({ listingType: 'wanted', listing: buildWantedPost() });
+
+    await pressButton(user, START_LABEL);
+    await user.press(screen.getByRole('radio', { name: optionName }));
+    await pressButton(user, 'Continue');
+    await pressButton(user, 'Share and start');
+
+    expect(getStartBodies()[0].facilityId).toBe(expectedFacilityId);
+  });
+});
+
+describe('on a classified', () => {
+  it('starts the thread without sharing an identity', async () => {
+    const { user } = await renderButton({ listingType: 'classified', listing: buildClassified() });
+
+    await pressButton(user, 'Message seller');
+
+    expect(getStartBodies()).toEqual([
+      { listingType: 'classified', listingId: 'classified-1', shareIdentity: false },
+    ]);
+  });
+});
