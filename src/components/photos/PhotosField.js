@@ -69,7 +69,7 @@ export default function PhotosField({ form, name, label, maxCount, uploads }) {
         ))}
         {photos.length < maxCount &&
           SOURCES.map((source) => (
-            <View key={source} style={styles.cell}>
+            <View key={source} style={photos.length > 0 ? styles.cell : styles.wideCell}>
               <AddPhotoTile
                 source={source}
                 loading={activeSource === source}
@@ -86,4 +86,5 @@ export default function PhotosField({ form, name, label, maxCount, uploads }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: SPACING.xs },
+  wideCell: { width: '50%', height: 104, padding: SPACING.xs },
 });

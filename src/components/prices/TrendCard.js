@@ -8,6 +8,8 @@ import Card from '../Card';
 import Text from '../Text';
 import TrendChart from './TrendChart';
 
+const TITLE = '12-month trend';
+
 function formatMonthDetails({ month, reportCount, yearlyAverageCents }) {
   return joinDetails(
     formatMonth(month),
@@ -16,11 +18,18 @@ function formatMonthDetails({ month, reportCount, yearlyAverageCents }) {
   );
 }
 
-/** Starts at the latest month with an average, and renders nothing when no month has one. */
+/** Starts at the latest month with an average. */
 export default function TrendCard({ trend }) {
   const [chosenIndex, setChosenIndex] = useState(null);
   const latestIndex = findLastIndex(trend, ({ averageCents }) => averageCents !== null);
-  if (latestIndex === -1) return null;
+
+  if (latestIndex === -1) {
+    return (
+      <Card title={TITLE}>
+        <Text variant="caption">The trend starts once a single month has 3 reporters.</Text>
+      </Card>
+    );
+  }
 
   const selectedIndex = chosenIndex ?? latestIndex;
   const { averageCents } = trend[selectedIndex];
@@ -30,7 +39,7 @@ export default function TrendCard({ trend }) {
       <View>
         <View style={styles.titleRow}>
           <Text variant="strong" role="heading">
-            12-month trend
+            {TITLE}
           </Text>
           <Text variant="strong" color={averageCents ? COLORS.heading : COLORS.textSecondary}>
             {averageCents ? formatPrice(averageCents) : 'No average'}
