@@ -79,4 +79,4 @@ CREATE TABLE price_reports (
 );
 CREATE INDEX price_reports_by_reporter ON price_reports (reporter_hash, state, category, created_at);
 CREATE INDEX price_reports_by_date
-  ON price_reports (state, category, observed_on, amount_cents, unit, reporter_hash);
+  ON price_reports (state, category, observed_on, amount_cents, unit);

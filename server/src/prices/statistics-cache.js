@@ -2,9 +2,7 @@
 // changes them. A series is one `{ state, category }`.
 import { getLatestToday } from '../time.js';
 import { getRecentPeriod, listMonthPeriods } from './periods.js';
-import { listPriceReports } from './queries.js';
 import { computeStatistics } from './statistics.js';
-import { getComparableCents } from './units.js';
 
 const cachesByDatabase = new WeakMap();
 
@@ -29,11 +27,7 @@ function getKey({ state, category }, { startDate, endDate }) {
 function getStatistics(database, statisticsByKey, series, period) {
   const key = getKey(series, period);
   if (!statisticsByKey.has(key)) {
-    const reports = listPriceReports(database, series, period).map((report) => ({
-      cents: getComparableCents(report),
-      reporterHash: report.reporterHash,
-    }));
-    statisticsByKey.set(key, computeStatistics(reports));
+    statisticsByKey.set(key, computeStatistics(database, series, period));
   }
   return statisticsByKey.get(key);
 }

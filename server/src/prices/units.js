@@ -15,8 +15,3 @@ export function getSummaryUnit(category) {
 export function isSpaceCategory(category) {
   return getSummaryUnit(category) === 'per_head_month';
 }
-
-/** Space rates are compared per year, which keeps both of their units in whole cents. */
-export function getComparableCents({ amountCents, unit }) {
-  return unit === 'per_head_month' ? amountCents * MONTHS_PER_YEAR : amountCents;
-}
