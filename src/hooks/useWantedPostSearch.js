@@ -29,7 +29,7 @@ export function useWantedPostSearch(wantedPost) {
     icon: 'magnify',
     label:
       contractedHeadCount > 0
-        ? `Find barns for the other ${formatNumber(headCount)}`
+        ? `Find space for ${formatNumber(headCount)} more`
         : 'Find matching barns',
     onPress: gateAction(() => router.push({ pathname: '/matches', params })),
   };

@@ -118,7 +118,7 @@ describe('Wanted Detail, for its author', () => {
   it('searches for the remainder with the criteria of the post', async () => {
     const user = await renderOwnPost({ contractedHeadCount: 1200, biosecurity: ['shower-in'] });
 
-    const params = await getSearchParams(user, 'Find barns for the other 3,600');
+    const params = await getSearchParams(user, 'Find space for 3,600 more');
 
     expect(params).toMatchObject({
       headCount: 3600,

@@ -18,7 +18,7 @@ export default function PlacementBar({ wantedPost, textVariant = 'label' }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
+  container: { gap: SPACING.sm, marginBottom: SPACING.xs },
   track: { height: 10, borderRadius: RADII.pill, backgroundColor: COLORS.border },
   fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: TONES.blue.stripe },
 });

@@ -19,12 +19,22 @@ import SectionTitle from '../SectionTitle';
 import StatusBanners from '../StatusBanners';
 import WantedPostFacts from './WantedPostFacts';
 
+function getFitBanner({ label, fit }) {
+  const { tone, icon } = FIT_BADGES[fit];
+  return {
+    tone,
+    icon,
+    title: `${label} ${fit === 'exact' ? 'is the right size for' : 'can take some of'} these pigs`,
+  };
+}
+
 /** Another member's post, with the viewer's own barns that fit it. */
 export default function PublicWantedPostDetail({ wantedPost, onRefresh }) {
   const router = useRouter();
   const isVerifiedOwner = useIsVerifiedOwner();
   const fitsQuery = useFacilityFits(wantedPost.id);
   const { id, producer, areaName, distanceMiles, status } = wantedPost;
+  const bestFit = fitsQuery.data?.[0];
 
   const summary = (
     <>
@@ -33,6 +43,7 @@ export default function PublicWantedPostDetail({ wantedPost, onRefresh }) {
         member={producer}
         badge={getListingBadge('wanted', wantedPost)}
       />
+      {bestFit && <Banner {...getFitBanner(bestFit)} />}
       <WantedPostFacts wantedPost={wantedPost} />
     </>
   );

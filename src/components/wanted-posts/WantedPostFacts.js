@@ -25,12 +25,12 @@ export default function WantedPostFacts({ wantedPost }) {
       />
       <Card>
         <DetailRow
-          icon="calendar-import"
+          icon="calendar-start"
           label="Pigs in"
           value={formatFullDate(wantedPost.startDate)}
         />
         <DetailRow
-          icon="calendar-export"
+          icon="calendar-end"
           label="Pigs out"
           value={formatFullDate(wantedPost.endDate)}
         />

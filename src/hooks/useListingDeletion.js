@@ -1,10 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
-import { useActionGate } from '../../hooks/useActionGate';
-import { useListingAction } from '../../hooks/useListingAction';
-import { useDeleteListing } from '../../hooks/useListingMutations';
-import { requestConfirmation } from '../../store/confirmationStore';
-import { LISTING_TYPES } from '../../utils/listings';
-import IconButton from '../IconButton';
+import { useActionGate } from './useActionGate';
+import { useListingAction } from './useListingAction';
+import { useDeleteListing } from './useListingMutations';
+import { requestConfirmation } from '../store/confirmationStore';
+import { LISTING_TYPES } from '../utils/listings';
 
 const CONSEQUENCES = [
   'Any deal on it is cancelled.',
@@ -12,13 +11,14 @@ const CONSEQUENCES = [
   "This can't be undone. To take it down for a while, turn off Show instead.",
 ];
 
-export default function DeleteListingButton({ listingType, listing, name }) {
+/** `requestDeletion` names the consequences and deletes the own `listing` once confirmed. */
+export function useListingDeletion({ listingType, listing, name }) {
   const { gateAction } = useActionGate();
   const deletion = useDeleteListing(listingType);
   const runDeletion = useListingAction(deletion);
   const { noun } = LISTING_TYPES[listingType];
 
-  const handlePress = async () => {
+  const confirmAndDelete = async () => {
     const isConfirmed = await requestConfirmation({
       icon: 'trash-can-outline',
       title: `Delete this ${noun}?`,
@@ -31,12 +31,5 @@ export default function DeleteListingButton({ listingType, listing, name }) {
     if (isConfirmed) runDeletion(listing.id, `${upperFirst(noun)} deleted`);
   };
 
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      label={`Delete ${name}`}
-      loading={deletion.isPending}
-      onPress={gateAction(handlePress)}
-    />
-  );
+  return { requestDeletion: gateAction(confirmAndDelete), isDeleting: deletion.isPending };
 }
