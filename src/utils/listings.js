@@ -38,8 +38,8 @@ export const LISTING_TYPES = {
     endDateField: 'endDate',
     statusDescriptions: {
       open: 'Barn owners can find it and answer.',
-      reserved: 'A barn is being held for you. Owners no longer see it.',
-      under_contract: 'You signed for space. Owners no longer see it.',
+      reserved: 'A barn is being held for you. It leaves search.',
+      under_contract: 'You signed for space. It leaves search.',
       closed: 'You no longer need space.',
     },
   },
