@@ -10,7 +10,13 @@ export function createAuthRouter(context) {
     const email = normalizeEmail(request.body.email);
     await consumeRateLimit(context, 'codesPerIp', request.ip);
     await consumeRateLimit(context, 'codesPerEmail', email);
-    await sendSignInCode(context, email);
+    try {
+      await sendSignInCode(context, email);
+    } catch (error) {
+      // Retrying through an SMTP outage must not lock the address out afterwards.
+      await context.rateLimiters.codesPerEmail.reward(email);
+      throw error;
+    }
     response.status(202).end();
   });
 

@@ -122,6 +122,20 @@ describe('alerts for a saved search', () => {
     expect(await listAlerts(server, producer)).toEqual([]);
   });
 
+  it.each([{ realName: 'Sample Renamed' }, { roles: ['owner'] }])(
+    'emits nothing to a searcher who lost access through the change %j',
+    async (changes) => {
+      const { server, producer, owner } = await setUpSearch();
+      await producer.patch('/profile', changes).expect(200);
+      const client = await connectSocket(server, producer);
+
+      await createFacility(owner);
+      await runAlertJobs(server.context);
+
+      expect(await client.listEvents()).toEqual([]);
+    },
+  );
+
   it('does not alert when facilityAlerts is off', async () => {
     const { server, producer, owner } = await setUpSearch();
     await producer.patch('/profile', { notificationSettings: { facilityAlerts: false } });

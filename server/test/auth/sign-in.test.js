@@ -100,6 +100,16 @@ describe('sign-in codes', () => {
     expect((await submitCode(server, code)).status).toBe(201);
   });
 
+  it("does not count failed mail against the address's limit", async () => {
+    const server = await startTestServer({ rateLimitMultiplier: 0.2 });
+    server.mailbox.isDown = true;
+    await server.post('/auth/codes', { email: EMAIL }).expect(503);
+
+    server.mailbox.isDown = false;
+
+    expect((await server.post('/auth/codes', { email: EMAIL })).status).toBe(202);
+  });
+
   it("refuses another address's code", async () => {
     const server = await startTestServer();
     const code = await requestCode(server);

@@ -105,6 +105,16 @@ describe.each([
   });
 });
 
+describe('a hidden listing with a thread', () => {
+  it('returns 404 to a member outside the thread', async () => {
+    const { server, owner, facility } = await setUpFacilityThread();
+
+    await owner.patch(`/facilities/${facility.id}`, { hidden: true }).expect(200);
+
+    expect((await createUser(server).get(`/facilities/${facility.id}`)).status).toBe(404);
+  });
+});
+
 describe('the next open date', () => {
   it.each([
     ['closed', true],

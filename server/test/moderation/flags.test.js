@@ -6,7 +6,14 @@ import {
   sendMessage,
   setUpFacilityThread,
 } from '../support/conversations.js';
-import { createFlag, createModerator, createUser, createWantedPost } from '../support/factories.js';
+import {
+  createFacility,
+  createFlag,
+  createModerator,
+  createUser,
+  createWantedPost,
+} from '../support/factories.js';
+import { startTestServer } from '../support/test-server.js';
 
 /** The producer has flagged the facility of their thread. */
 async function setUpFlag() {
@@ -93,6 +100,20 @@ describe('resolving a flag', () => {
     await resolveFlag(moderator, flag, resolution);
 
     expect((await producer.get(facilityPath)).status).toBe(status);
+  });
+
+  it.each([
+    ['facility', createFacility, '/nearby-facilities'],
+    ['wanted', createWantedPost, '/nearby-wanted-posts'],
+  ])('takes a removed %s listing off the market', async (targetType, createListing, path) => {
+    const server = await startTestServer();
+    const moderator = createModerator(server);
+    const author = createUser(server);
+    const [removed, kept] = [await createListing(author), await createListing(author)];
+
+    await resolveFlag(moderator, await createFlag(moderator, targetType, removed), 'removed');
+
+    expect((await moderator.read(path)).items).toMatchObject([{ id: kept.id }]);
   });
 
   it('shows the author that the listing was removed', async () => {

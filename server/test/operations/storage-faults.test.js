@@ -20,6 +20,17 @@ function setMaxPageCount({ context }, pageCount) {
 const fillDisk = (server) => setMaxPageCount(server, 1);
 const freeDisk = (server) => setMaxPageCount(server, 1_000_000);
 
+describe('a database file', () => {
+  // SIGKILL spares the operating system's cache, so only a power failure would show this missing.
+  it('flushes every commit to disk', () => {
+    const { connection } = openDatabase(path.join(createTemporaryDirectory(), 'test.sqlite'));
+    onTestFinished(() => connection.close());
+    const SYNCHRONOUS_FULL = 2;
+
+    expect(connection.pragma('synchronous', { simple: true })).toBe(SYNCHRONOUS_FULL);
+  });
+});
+
 describe('a full disk', () => {
   const postFacility = (owner) =>
     owner.post('/facilities', buildFacilityFields({ zip: '51250', notes: LONG_TEXT }));
