@@ -7,6 +7,8 @@ export default defineConfig({
     setupFiles: 'test/support/matchers.js',
     // Every test has its own server and database, so files can share the loaded modules.
     isolate: false,
+    // The default leaves one core free, which on two cores would run the files one at a time.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
