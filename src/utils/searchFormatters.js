@@ -1,5 +1,6 @@
 import {
   formatCount,
+  formatDate,
   formatDateRange,
   formatDistance,
   formatNumber,
@@ -18,12 +19,18 @@ export function formatSearchArea({ zip, radiusMiles }, center) {
   return joinDetails(center ? formatTown(center) : zip, `${radiusMiles} mi`);
 }
 
+/** "Mar 8 – Jul 5", or "pigs in Mar 8": a start date alone asks for that day, not an open end. */
+export function formatSearchDates({ startDate, endDate }) {
+  if (startDate && !endDate) return `pigs in ${formatDate(startDate)}`;
+  return formatDateRange(startDate, endDate);
+}
+
 /** "Ames, IA · 50 mi · Mar 8 – Jul 5 · 2 filters" */
 export function formatSearchSummary(criteria, center) {
   const filterCount = criteria.barnTypes.length + criteria.biosecurity.length;
   return joinDetails(
     formatSearchArea(criteria, center),
-    formatDateRange(criteria.startDate, criteria.endDate),
+    formatSearchDates(criteria),
     filterCount > 0 && formatCount(filterCount, 'filter'),
   );
 }

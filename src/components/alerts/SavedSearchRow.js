@@ -1,10 +1,14 @@
 import { useRouter } from 'expo-router';
 import { useDeleteSavedSearch } from '../../hooks/useSavedSearches';
 import { getToday } from '../../utils/dates';
-import { formatDateRange } from '../../utils/formatters';
+import { joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
 import { pickCriteria, toSearchParams } from '../../utils/searchCriteria';
-import { formatSearchArea, formatSearchTitle } from '../../utils/searchFormatters';
+import {
+  formatSearchArea,
+  formatSearchDates,
+  formatSearchTitle,
+} from '../../utils/searchFormatters';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import ListRow from '../ListRow';
@@ -24,7 +28,7 @@ export default function SavedSearchRow({ search }) {
     <ListRow
       tone={hasExpired ? 'slate' : 'green'}
       title={title}
-      subtitle={`${formatSearchArea(search, search.center)} · ${formatDateRange(startDate, endDate)}`}
+      subtitle={joinDetails(formatSearchArea(search, search.center), formatSearchDates(search))}
       badges={[
         hasExpired && { label: 'Dates have passed', tone: 'amber' },
         ...barnTypes.map((barnType) => ({ label: LABELS.BarnType[barnType] })),

@@ -3,6 +3,7 @@ import { COLORS, RADII } from '../../theme';
 import { coversSearchDates, createAvailabilityTimeline } from '../../utils/availabilityTimeline';
 import { getToday } from '../../utils/dates';
 import { formatDate, formatDateRange } from '../../utils/formatters';
+import { formatSearchDates } from '../../utils/searchFormatters';
 import Card from '../Card';
 import Text from '../Text';
 
@@ -40,9 +41,6 @@ export default function AvailabilityCard({ facility, search }) {
   const today = getToday();
   const { monthLabels, openSpan, searchSpan } = createAvailabilityTimeline(facility, search, today);
   const isCovered = coversSearchDates(facility, search);
-  const searchedDates = search.endDate
-    ? formatDateRange(search.startDate, search.endDate)
-    : search.startDate && formatDate(search.startDate);
 
   return (
     <Card title="Availability">
@@ -63,7 +61,7 @@ export default function AvailabilityCard({ facility, search }) {
       <Text>{formatWindow(facility, today)}</Text>
       {searchSpan && (
         <Text variant="label" color={isCovered ? COLORS.primary : COLORS.warningText}>
-          {isCovered ? 'Covers' : "Doesn't cover"} your dates, {searchedDates}
+          {isCovered ? 'Covers' : "Doesn't cover"} your dates: {formatSearchDates(search)}
         </Text>
       )}
     </Card>
