@@ -66,6 +66,23 @@ test('a lost acknowledgement makes no duplicate', async ({ createMember, openApp
   expect(await listMessageTexts(owner, threadUrl)).toEqual(['Trucks leave at six']);
 });
 
+test('a refused handshake is followed by a token refresh and a working socket', async ({
+  createMember,
+  openApp,
+}) => {
+  const { producer, threadUrl } = await createThread(createMember);
+  const page = await openApp(producer, '/chats');
+  await page.routeWebSocket(/socket\.io/, (client) => {
+    const server = client.connectToServer();
+    client.onMessage((frame) => server.send(frame.replace(producer.tokens.accessToken, 'expired')));
+  });
+  await page.goto(threadUrl);
+
+  await sendMessage(page, 'Trucks leave at six');
+
+  await expect(page.getByLabel('You: Trucks leave at six, Sent')).toBeVisible();
+});
+
 test('an opened thread and its pending message survive a reload without the server', async ({
   createMember,
   openApp,

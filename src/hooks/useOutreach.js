@@ -5,7 +5,7 @@ import { storeConversation } from '../api/conversationCache';
 import { startConversation } from '../api/conversations';
 import { getFacility } from '../api/facilities';
 import { requestConfirmation } from '../store/confirmationStore';
-import { enqueueMessage } from '../store/outboxStore';
+import { enqueueMessage, selectOutboxEntries, useOutboxStore } from '../store/outboxStore';
 import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';
 import { formatCount } from '../utils/formatters';
@@ -33,6 +33,14 @@ export function useOutreachFacilities(facilityIds) {
     gcTime: 0,
     meta: { persist: false },
   });
+}
+
+/** True when an earlier visit to this screen already sent or queued `text` in the thread. */
+function isRepeatedMessage(userId, { id, lastMessage }, text) {
+  const isQueued = selectOutboxEntries(useOutboxStore.getState(), userId).some(
+    (entry) => entry.conversationId === id && entry.text === text && !entry.error,
+  );
+  return isQueued || (lastMessage?.senderId === userId && lastMessage.text === text);
 }
 
 export const getMessageFieldName = (facilityId) => `message_${facilityId}`;
@@ -69,7 +77,9 @@ export function useOutreachForm(recipients, wantedPostId) {
         wantedPostId,
       });
       storeConversation(conversation);
-      await enqueueMessage(profile.id, { conversationId: conversation.id, text });
+      if (!isRepeatedMessage(profile.id, conversation, text)) {
+        await enqueueMessage(profile.id, { conversationId: conversation.id, text });
+      }
       return { conversationId: conversation.id };
     } catch (error) {
       return { error };

@@ -66,6 +66,7 @@ export function buildTimeline({ conversation, history, unsentMessages, userId })
     key: 'intro',
     type: 'intro',
     member: otherMember,
+    isEmpty: messageRows.length + unsentRows.length === 0,
     attachedFacility: attachedFacility && (ownFacility ?? attachedFacility),
   };
   return [

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { selectOutboxEntries, useOutboxStore } from '../../src/store/outboxStore';
 import { splitHeadCount } from '../../src/utils/outreach';
 import { buildError, buildFacility, buildMember, buildPage, USER_ID } from '../support/fixtures';
@@ -125,6 +126,16 @@ describe('Outreach', () => {
     await sendWithConsent(user);
 
     expect(screen.getByText(/We couldn't save that just now/)).toBeOnTheScreen();
+  });
+
+  it('does not repeat the first messages when the same outreach is sent again', async () => {
+    const { user } = await renderOutreach();
+    await sendWithConsent(user);
+    await runAndSettle(() => router.push(OUTREACH_URL));
+
+    await sendWithConsent(user);
+
+    expect(getQueuedMessages()).toHaveLength(2);
   });
 
   it('queues each message once when a partial failure is retried', async () => {

@@ -6,11 +6,12 @@ import FacilityCard from '../facilities/FacilityCard';
 import Text from '../Text';
 
 /** The top of a thread: who the other member is, and the barn that its owner attached. */
-export default function ThreadIntro({ member, attachedFacility }) {
+export default function ThreadIntro({ member, isEmpty, attachedFacility }) {
   return (
     <View style={styles.intro}>
       <View style={styles.member}>
         <Avatar name={member.pseudonym} size={56} />
+        {isEmpty && <Text variant="strong">No messages yet</Text>}
         <Text variant="caption" align="center">
           {member.isDeleted ? 'No longer on Headroom' : formatMemberRecord(member)}
         </Text>

@@ -25,5 +25,5 @@ export default function ThreadPrompts({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  prompts: { gap: SPACING.sm },
+  prompts: { gap: SPACING.sm, paddingBottom: SPACING.xs },
 });
