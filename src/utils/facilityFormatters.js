@@ -34,9 +34,9 @@ export function formatHeadDifference(headDifference) {
   return `${formatNumber(Math.abs(headDifference))} ${headDifference > 0 ? 'spare' : 'short'}`;
 }
 
-/** "$41 / space / yr" */
+/** "$41 / space / yr", with no-break spaces so that it wraps as one piece. */
 export function formatRate(rateCents) {
-  return `${formatMoney(rateCents)} / space / yr`;
+  return `${formatMoney(rateCents)} / space / yr`.replaceAll(' ', '\u00A0');
 }
 
 /** "Chores, utilities and manure handling", or "" when the rate includes nothing. */
