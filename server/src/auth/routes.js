@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { getClientNetwork } from '../http/client-network.js';
 import { consumeRateLimit } from '../rate-limits.js';
 import { refreshSession, revokeSession } from './sessions.js';
 import { normalizeEmail, redeemSignInCode, sendSignInCode } from './sign-in-codes.js';
@@ -8,7 +9,7 @@ export function createAuthRouter(context) {
 
   router.post('/auth/codes', async (request, response) => {
     const email = normalizeEmail(request.body.email);
-    await consumeRateLimit(context, 'codesPerIp', request.ip);
+    await consumeRateLimit(context, 'codesPerIp', getClientNetwork(request));
     await consumeRateLimit(context, 'codesPerEmail', email);
     try {
       await sendSignInCode(context, email);
@@ -22,7 +23,7 @@ export function createAuthRouter(context) {
 
   router.post('/auth/sessions', async (request, response) => {
     const email = normalizeEmail(request.body.email);
-    await consumeRateLimit(context, 'signInsPerIp', request.ip);
+    await consumeRateLimit(context, 'signInsPerIp', getClientNetwork(request));
     response.status(201).json(redeemSignInCode(context, email, request.body.code));
   });
 

@@ -136,6 +136,9 @@ describe('IP limits of one request', () => {
     ['separates the clients of a proxy', 1, ['192.0.2.1', '192.0.2.2'], 2],
     ['limits one client of a proxy', 1, ['192.0.2.1', '192.0.2.1'], 1],
     ['ignores what a client puts first', 1, ['192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1'], 1],
+    ['limits an IPv6 /64 as one client', 1, ['2001:db8::1', '2001:db8::2:2'], 1],
+    ['separates two IPv6 networks', 1, ['2001:db8:0:1::1', '2001:db8:0:2::1'], 2],
+    ['separates IPv4 clients in IPv6 form', 1, ['::ffff:192.0.2.1', '::ffff:192.0.2.2'], 2],
     ['looks past two proxies', 2, ['192.0.2.1, 192.0.2.7', '192.0.2.2, 192.0.2.7'], 2],
     ['ignores X-Forwarded-For without a proxy', 0, ['192.0.2.1', '192.0.2.2'], 1],
   ])('%s (TRUSTED_PROXY_COUNT %i)', async (_, trustedProxyCount, headers, expectedCount) => {
