@@ -89,6 +89,11 @@ export function openDatabase(source) {
       else callback();
     },
 
+    /** Empties the write-ahead log, which holds earlier versions of changed pages. */
+    truncateLog() {
+      connection.pragma('wal_checkpoint(TRUNCATE)');
+    },
+
     close() {
       connection.close();
     },

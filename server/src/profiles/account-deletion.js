@@ -30,4 +30,5 @@ export function deleteAccount(context, user) {
     disconnectUser(context, user.id);
     deleteUploaderPhotos(context, user);
   });
+  database.truncateLog();
 }

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import {
   advanceDeal,
@@ -16,6 +18,7 @@ import {
   createWantedPost,
 } from '../support/factories.js';
 import { createClassified, listPhotoFiles, uploadPhoto } from '../support/market-factories.js';
+import { createEnvironment, seedUser, startServerProcess } from '../support/server-process.js';
 import { connectSocket } from '../support/socket-client.js';
 
 const deleteAccount = (user) => user.delete('/profile').expect(204);
@@ -35,6 +38,20 @@ describe('account deletion', () => {
     await deleteAccount(owner);
 
     expect(listStoredValues()).toEqual([]);
+  });
+
+  it('leaves the name in no database file, the write-ahead log included', async () => {
+    const environment = await createEnvironment();
+    const account = seedUser(environment);
+    const user = (await startServerProcess(environment)).connectUser(account);
+    await user.patch('/profile', { realName: 'Marker Name' }).expect(200);
+
+    await deleteAccount(user);
+
+    const directory = environment.DATA_DIRECTORY;
+    const fileNames = readdirSync(directory).filter((name) => name.includes('.sqlite'));
+    const hasName = (name) => readFileSync(path.join(directory, name)).includes('Marker Name');
+    expect(fileNames.filter(hasName)).toEqual([]);
   });
 
   it("deletes that member's photos from disk, and no others", async () => {
