@@ -15,6 +15,7 @@ info:
     | `message:send` | To the server | `MessageSendEvent` | `{ message }` or `Error` |
     | `read` | To the server | `ReadEvent` | `{ conversation }` or `Error` |
     | `message:new` | To both participants | `{ message, conversation }` | |
+    | `message:removed` | To both participants | `{ message, conversation }`, after a moderator's removal | |
     | `status:change` | To both participants | `{ conversation }`, also when `readOnlyReason` changes | |
     | `identity:shared` | To both participants | `{ conversation }` | |
     | `read` | To both participants | `{ conversationId, userId, sequence, conversation }` | |
@@ -1303,6 +1304,7 @@ components:
         - date_order
         - weight_order
         - contains_identity
+        - already_public
         - consent_required
         - unit_mismatch
         - photo_not_found

@@ -1,9 +1,14 @@
 import { createId } from '../crypto.js';
 import { getOwnConversation, getWritableConversation } from './access.js';
 import { emitToParticipants } from './events.js';
-import { findMessage, findMessageByClientId, insertMessage } from './message-queries.js';
+import {
+  findMessage,
+  findMessageByClientId,
+  insertMessage,
+  markMessageRemoved,
+} from './message-queries.js';
 import { advanceReadSequence, recordMessageArrival } from './participant-queries.js';
-import { allocateSequence } from './queries.js';
+import { allocateSequence, findConversation } from './queries.js';
 import { serializeMessage } from './serializers.js';
 
 /** Stores the thread's next message and announces it. Runs inside the caller's transaction. */
@@ -41,6 +46,14 @@ export function sendMessage(context, user, { conversationId, clientId, text }) {
       text,
     });
   });
+}
+
+export function removeMessage(context, id) {
+  const { database } = context;
+  markMessageRemoved(database, id);
+  const message = serializeMessage(findMessage(database, id));
+  const conversation = findConversation(database, message.conversationId);
+  emitToParticipants(context, conversation, 'message:removed', { message });
 }
 
 export function markConversationRead(context, user, { conversationId, sequence = Infinity }) {

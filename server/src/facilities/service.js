@@ -1,6 +1,6 @@
 import { getEditableListing } from '../listings/access.js';
 import { allocateListing, saveListing } from '../listings/service.js';
-import { assertAnonymousText } from '../profiles/anonymous-text.js';
+import { assertAnonymousText, assertValuesUnpublished } from '../profiles/anonymous-text.js';
 import { assertDateNotPast, assertDateOrder } from '../time.js';
 import { upsertFacility } from './queries.js';
 
@@ -25,6 +25,9 @@ function validateFacility({ database, clock }, user, facility, hasChanged) {
   assertDateOrder(facility, 'availableFrom', 'availableUntil');
   if (['notes', 'streetPrivate'].some(hasChanged)) {
     assertAnonymousText(database, user, { notes: facility.notes }, facility.streetPrivate);
+  }
+  if (facility.streetPrivate && hasChanged('streetPrivate')) {
+    assertValuesUnpublished(database, user, ['streetPrivate'], facility);
   }
 }
 

@@ -1,5 +1,6 @@
 import { getOwnConversation } from '../conversations/access.js';
-import { findMessage, markMessageRemoved } from '../conversations/message-queries.js';
+import { findMessage } from '../conversations/message-queries.js';
+import { removeMessage } from '../conversations/messages.js';
 import { createId } from '../crypto.js';
 import { ApiError, createNotFoundError } from '../errors.js';
 import { getViewableListing } from '../listings/access.js';
@@ -41,7 +42,7 @@ export function resolveFlag(context, id, resolution) {
 
     resolveTargetFlags(database, flag.targetId, resolution);
     if (resolution !== 'removed') return;
-    if (flag.targetType === 'message') markMessageRemoved(database, flag.targetId);
+    if (flag.targetType === 'message') removeMessage(context, flag.targetId);
     else removeListing(context, flag.targetType, flag.targetId);
   });
 }

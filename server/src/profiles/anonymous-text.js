@@ -1,6 +1,7 @@
 import { createValidationError } from '../errors.js';
 import { listStreetAddresses } from '../facilities/queries.js';
 import { foldText } from '../text.js';
+import { listPublishedTexts } from './public-text-queries.js';
 
 const LEGAL_SUFFIX = / (llc|l l c|llp|lp|inc|ltd|corp|co)$/;
 // What people without a company type into the required field.
@@ -75,6 +76,23 @@ export function assertAnonymousText(database, user, textByField, newStreetAddres
     if (field) {
       const message = `${field} contains the author's ${privateField}`;
       throw createValidationError(field, message, 'contains_identity');
+    }
+  }
+}
+
+/**
+ * The reverse check: refuses a new private value that text published earlier already contains.
+ *
+ * @param {string[]} changedFields Among realName, company, phone and streetPrivate.
+ * @param {object} [facility] The facility that is being saved with a new streetPrivate.
+ */
+export function assertValuesUnpublished(database, user, changedFields, facility) {
+  const texts = [user.pseudonym, ...listPublishedTexts(database, user.id, facility?.id)];
+  const normalizedTexts = texts.map(normalizeWords);
+  for (const [field, pattern] of listPrivatePatterns(user, [facility?.streetPrivate])) {
+    if (changedFields.includes(field) && normalizedTexts.some((words) => pattern.test(words))) {
+      const message = `${field} occurs in the author's pseudonym or in one of their listings`;
+      throw createValidationError(field, message, 'already_public');
     }
   }
 }

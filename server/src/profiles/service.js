@@ -3,7 +3,7 @@ import { ApiError, createValidationError } from '../errors.js';
 import { getZipCode } from '../geo/zip-codes.js';
 import { hideListingsOfDroppedRoles } from '../listings/service.js';
 import { foldText, trimFields } from '../text.js';
-import { assertAnonymousText } from './anonymous-text.js';
+import { assertAnonymousText, assertValuesUnpublished } from './anonymous-text.js';
 import { clearPushToken, findUser, findUserByPseudonymKey, updateUser } from './queries.js';
 import { formatPseudonym, isSuspended } from './serializers.js';
 
@@ -11,8 +11,8 @@ const APPLICATION_FIELDS = ['pseudonym', 'realName', 'company', 'phone', 'homeZi
 const VERIFIED_FIELDS = ['realName', 'company'];
 const ANONYMITY_FIELDS = ['pseudonym', 'realName', 'company', 'phone'];
 
-function hasAnyChange(currentUser, changedUser, fields) {
-  return fields.some((field) => changedUser[field] !== currentUser[field]);
+function listChangedFields(currentUser, changedUser, fields) {
+  return fields.filter((field) => changedUser[field] !== currentUser[field]);
 }
 
 export function assertProfileExists(user) {
@@ -36,7 +36,7 @@ function needsReview(currentUser, changedUser) {
   if (!hasProfile(currentUser)) return !currentUser.isModerator;
   return (
     currentUser.verification === 'rejected' ||
-    hasAnyChange(currentUser, changedUser, VERIFIED_FIELDS)
+    listChangedFields(currentUser, changedUser, VERIFIED_FIELDS).length > 0
   );
 }
 
@@ -46,8 +46,10 @@ function deriveApplicationColumns({ database, clock }, currentUser, changedUser)
     throw new ApiError('account_suspended', 'A suspended account cannot change its application');
   }
   getZipCode(database, changedUser.homeZip, 'homeZip');
-  if (hasAnyChange(currentUser, changedUser, ANONYMITY_FIELDS)) {
+  const changedFields = listChangedFields(currentUser, changedUser, ANONYMITY_FIELDS);
+  if (changedFields.length > 0) {
     assertAnonymousText(database, changedUser, { pseudonym: changedUser.pseudonym });
+    assertValuesUnpublished(database, changedUser, changedFields);
   }
   const pseudonymKey = getAvailablePseudonymKey(database, changedUser);
 

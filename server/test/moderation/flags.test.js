@@ -13,6 +13,7 @@ import {
   createUser,
   createWantedPost,
 } from '../support/factories.js';
+import { connectSocket } from '../support/socket-client.js';
 import { startTestServer } from '../support/test-server.js';
 
 /** The producer has flagged the facility of their thread. */
@@ -152,5 +153,17 @@ describe('resolving a flag', () => {
     const expected = { isRemoved: true, text: 'Removed by a moderator' };
     expect((await listMessages(producer, conversation))[0]).toMatchObject(expected);
     expect((await getConversation(producer, conversation)).lastMessage).toMatchObject(expected);
+  });
+
+  it('sends the participants a removed message without its text', async () => {
+    const { server, owner, producer, conversation, moderator } = await setUpFlag();
+    const message = await sendMessage(server, owner, conversation, 'Abusive text');
+    const client = await connectSocket(server, producer);
+
+    await resolveFlag(moderator, await createFlag(producer, 'message', message), 'removed');
+
+    expect(await client.listPayloads('message:removed')).toMatchObject([
+      { message: { id: message.id, text: 'Removed by a moderator' } },
+    ]);
   });
 });
