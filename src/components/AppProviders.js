@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { PAPER_THEME } from '../theme';
 import ConfirmationDialog from './ConfirmationDialog';
+import OverlayBackground from './OverlayBackground';
 import Toast from './Toast';
 
 /** PaperProvider hosts the portals, so it is innermost, and the toast after it covers sheets. */
@@ -15,7 +16,7 @@ export default function AppProviders({ queryClient, children }) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={PAPER_THEME}>
-            {children}
+            <OverlayBackground>{children}</OverlayBackground>
             <ConfirmationDialog />
           </PaperProvider>
           <Toast />

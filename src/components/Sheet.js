@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
+import { useOpenSheetRegistration } from '../store/overlayStore';
 import SheetPanel from './SheetPanel';
 
 /**
@@ -23,6 +24,7 @@ export default function Sheet({ visible, ...panelProps }) {
 // The area shrinks above the keyboard, so the sheet's footer stays reachable while typing.
 function SheetOverlay(panelProps) {
   const [areaHeight, setAreaHeight] = useState();
+  useOpenSheetRegistration();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -30,6 +32,7 @@ function SheetOverlay(panelProps) {
         role="dialog"
         aria-modal
         aria-label={panelProps.title}
+        onAccessibilityEscape={() => panelProps.onClose()}
         onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
         style={styles.area}
       >

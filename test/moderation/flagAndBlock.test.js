@@ -41,6 +41,15 @@ describe('FlagButton', () => {
     });
   });
 
+  it('hides the screen behind the sheet from screen readers', async () => {
+    const { user } = await renderSample();
+
+    await pressFlagButton(user);
+    await screen.findByLabelText('Reason');
+
+    expect(screen.queryByRole('button', { name: 'Block member' })).not.toBeOnTheScreen();
+  });
+
   it('keeps the typed reason when the sheet is closed', async () => {
     const { user } = await renderSample();
     await pressFlagButton(user);

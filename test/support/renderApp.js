@@ -10,11 +10,6 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { buildProfile, buildTokens } from './fixtures';
 import { mockApi } from './mockApi';
 
-jest.mock('socket.io-client', () => {
-  const { FakeSocket } = require('../fakes/FakeSocket');
-  return { io: (_url, options) => new FakeSocket(options) };
-});
-
 beforeEach(async () => {
   hideToast();
   useConfirmationStore.setState({ request: null });
