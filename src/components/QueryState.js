@@ -6,7 +6,8 @@ const ACCESS_ERROR_CODES = ['not_found', 'forbidden', 'verification_required'];
 
 /**
  * Renders `children(data)` once `query` has data, and its loading, error or offline state before.
- * `renderFrame` wraps those states, for a screen whose loaded view brings its own header.
+ * `renderFrame` wraps those states, for a screen whose loaded view brings its own header. Without
+ * `children` it renders only those states.
  */
 export default function QueryState({
   query,
@@ -15,7 +16,7 @@ export default function QueryState({
   children,
 }) {
   const isAccessDenied = ACCESS_ERROR_CODES.includes(query.error?.code);
-  if (query.data !== undefined && !isAccessDenied) return children(query.data);
+  if (children && query.data !== undefined && !isAccessDenied) return children(query.data);
   return renderFrame(
     query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton,
   );

@@ -45,6 +45,7 @@ export const MESSAGES_BY_REASON = {
   weight_order: 'The target weight must be above the entry weight',
   contains_identity:
     'Other members can see this. Leave out your real name, company, address, phone and email.',
+  already_public: 'Your pseudonym or one of your listings shows this. Take it out there first.',
   consent_required: 'Agree to share your identity to start this conversation.',
   unit_mismatch: "That unit doesn't go with this category",
   photo_not_found: 'One of the photos is missing. Remove it and add it again.',
