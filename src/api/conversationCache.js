@@ -1,4 +1,4 @@
-import { addMessage, EMPTY_HISTORY, hasGap } from '../utils/messageHistory';
+import { addMessage, EMPTY_HISTORY, hasGap, replaceMessage } from '../utils/messageHistory';
 import { queryClient } from './queryClient';
 
 export const UNREAD_COUNTS_KEY = ['unread-counts'];
@@ -64,4 +64,9 @@ export function storeMessage(message) {
   const history = addMessage(getHistory(message.conversationId), message);
   queryClient.setQueryData(queryKey, history);
   if (hasGap(history)) queryClient.invalidateQueries({ queryKey });
+}
+
+export function storeRemovedMessage(message) {
+  const updateHistory = (history) => history && replaceMessage(history, message);
+  updateQuery(getHistoryKey(message.conversationId), updateHistory);
 }

@@ -4,6 +4,7 @@ import {
   restartQueries,
   storeConversation,
   storeMessage,
+  storeRemovedMessage,
   UNREAD_COUNTS_KEY,
 } from './conversationCache';
 import { invalidateResources } from './queryClient';
@@ -30,6 +31,11 @@ export function subscribeToServerEvents(socket, { userId, showNotification }) {
     if (conversation.id !== getOpenConversationId()) {
       showNotification(createMessageNotification(message));
     }
+  });
+
+  socket.on('message:removed', ({ message, conversation }) => {
+    storeRemovedMessage(message);
+    storeConversation(conversation);
   });
 
   socket.on('status:change', ({ conversation }) => {

@@ -30,6 +30,12 @@ export function addMessage(history, message) {
   return { ...history, messages: mergeMessages([message], history.messages) };
 }
 
+/** Ignores a message outside the loaded range, which would leave a gap. */
+export function replaceMessage(history, message) {
+  const messages = history.messages.map((cached) => (cached.id === message.id ? message : cached));
+  return { ...history, messages };
+}
+
 export function addOlderPage(history, { items, nextCursor }) {
   return { messages: mergeMessages(items, history.messages), olderCursor: nextCursor };
 }

@@ -133,6 +133,34 @@ describe('backfill', () => {
   });
 });
 
+describe('a message that a moderator removes', () => {
+  const messages = [buildNumberedMessage(1)];
+  const removedMessage = buildNumberedMessage(1, {
+    isRemoved: true,
+    text: 'Removed by a moderator',
+  });
+  const conversation = buildConversation({ lastMessage: removedMessage });
+
+  it('is replaced in the open thread', async () => {
+    const { socket } = await renderChat({ messages });
+
+    await receiveEvent(socket, 'message:removed', { message: removedMessage, conversation });
+
+    expect(screen.getByText('Removed by a moderator')).toBeOnTheScreen();
+    expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
+  });
+
+  it('is replaced on reconnection when the event was missed', async () => {
+    const { socket } = await renderChat({ messages, isConnected: false });
+    mockThread(conversation, [removedMessage]);
+
+    await runAndSettle(() => socket.acceptHandshake());
+
+    expect(screen.getByText('Removed by a moderator')).toBeOnTheScreen();
+    expect(screen.queryByText('Message 1')).not.toBeOnTheScreen();
+  });
+});
+
 describe('invalidation', () => {
   it.each([
     ['status:change', 'facilities', { conversation: buildConversation() }],
