@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile';
 import { useZipCode } from '../../hooks/useZipCode';
 import { COLORS, SIZES, SPACING } from '../../theme';
-import { formatTown } from '../../utils/formatters';
+import { formatTown, joinDetails } from '../../utils/formatters';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -16,7 +16,7 @@ export default function AreaButton({ area, onChange }) {
   const { data: searchedZipCode } = useZipCode(area.zip);
   const zipCode = area.zip === profile.homeZip ? profile.home : searchedZipCode;
   const centerName = zipCode ? formatTown(zipCode) : area.zip;
-  const label = area.radiusMiles ? `Within ${area.radiusMiles} mi of ${centerName}` : 'Anywhere';
+  const label = area.radiusMiles ? joinDetails(centerName, `${area.radiusMiles} mi`) : 'Anywhere';
 
   const handleApply = (nextArea) => {
     setIsSheetVisible(false);

@@ -8,6 +8,8 @@ import Icon from '../Icon';
 import ServerPhoto from '../photos/ServerPhoto';
 import Text from '../Text';
 
+// A longer price would break inside the number on a narrow phone.
+const MAX_LARGE_PRICE_CENTS = 100_000_000;
 const OWN_BADGE = { label: 'Yours', tone: 'green' };
 
 export default function ClassifiedCard({ classified, onPress }) {
@@ -32,13 +34,16 @@ export default function ClassifiedCard({ classified, onPress }) {
       )}
       {badge && <Badge {...badge} style={styles.badge} />}
       <View style={styles.texts}>
-        <Text variant="heading" color={isActive ? COLORS.heading : COLORS.textSecondary}>
+        <Text
+          variant={classified.priceCents > MAX_LARGE_PRICE_CENTS ? 'strong' : 'heading'}
+          color={isActive ? COLORS.heading : COLORS.textSecondary}
+        >
           {price}
         </Text>
-        <Text variant="label" numberOfLines={2} style={styles.title}>
+        <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={1} style={styles.area}>
           {areaName}
         </Text>
         {distance && <Text variant="caption">{distance}</Text>}
@@ -62,5 +67,5 @@ const styles = StyleSheet.create({
   },
   badge: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
   texts: { flexGrow: 1, paddingHorizontal: 10, paddingTop: SPACING.sm, paddingBottom: 10 },
-  title: { flexGrow: 1, marginBottom: 2 },
+  area: { marginTop: 'auto', paddingTop: 2 },
 });

@@ -25,6 +25,7 @@ export default function FeedFilters({ filters, onChange, onSearch, onPost }) {
         options={CATEGORY_OPTIONS}
         value={category}
         onChange={(nextCategory) => onChange({ category: nextCategory })}
+        style={styles.categories}
       />
       <View style={styles.row}>
         {isMine ? (
@@ -52,5 +53,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  categories: { gap: SPACING.xs },
   search: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useActionGate } from '../../hooks/useActionGate';
 import { usePriceSeries, usePriceSummary } from '../../hooks/usePrices';
 import { RADII, SPACING } from '../../theme';
@@ -15,6 +15,9 @@ import Text from '../Text';
 import PriceSummaryCard from './PriceSummaryCard';
 import TrendCard from './TrendCard';
 
+// The window's width, divided by the system text scale, that the two pickers need side by side.
+const MIN_PICKER_ROW_WIDTH = 360;
+
 const SKELETON = (
   <SkeletonGroup>
     <Skeleton height={184} radius={RADII.card} />
@@ -27,23 +30,25 @@ export default function PriceOverview() {
   const { gateAction } = useActionGate();
   const [series, setSeries] = usePriceSeries();
   const query = usePriceSummary(series);
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_PICKER_ROW_WIDTH;
 
   return (
     <ScrollBody onRefresh={query.refetch}>
-      <View style={styles.pickers}>
+      <View style={[styles.pickers, isRow && styles.pickerRow]}>
         <Select
           label="State"
           options={getOptions('State')}
           value={series.state}
           onChange={(state) => setSeries({ ...series, state })}
-          style={styles.statePicker}
+          style={isRow && styles.statePicker}
         />
         <Select
           label="Category"
           options={getOptions('PriceCategory')}
           value={series.category}
           onChange={(category) => setSeries({ ...series, category })}
-          style={styles.categoryPicker}
+          style={isRow && styles.categoryPicker}
         />
       </View>
       <QueryState query={query} skeleton={SKELETON}>
@@ -66,7 +71,8 @@ export default function PriceOverview() {
 }
 
 const styles = StyleSheet.create({
-  pickers: { flexDirection: 'row', gap: SPACING.sm },
-  statePicker: { flex: 4 },
-  categoryPicker: { flex: 5 },
+  pickers: { gap: SPACING.sm },
+  pickerRow: { flexDirection: 'row' },
+  statePicker: { flex: 6 },
+  categoryPicker: { flex: 7 },
 });

@@ -14,8 +14,6 @@ import { useClassified } from '../../../../src/hooks/useClassifieds';
 import { COLORS } from '../../../../src/theme';
 import { LABELS } from '../../../../src/utils/labels';
 
-const WITHDRAWN_STATUSES = [403, 404];
-
 function MainAction({ classified }) {
   if (classified.isOwn) return <SellerActions classified={classified} />;
   if (classified.status === 'sold') {
@@ -28,19 +26,8 @@ function MainAction({ classified }) {
   return <StartConversationButton listingType="classified" listing={classified} />;
 }
 
-export default function ClassifiedDetailScreen() {
-  const { id, zip } = useLocalSearchParams();
-  const query = useClassified(id, zip);
-  const classified = query.data;
-
-  if (!classified || WITHDRAWN_STATUSES.includes(query.error?.status)) {
-    return (
-      <Screen header={<BackHeader title="Classified" />}>
-        <QueryState query={query} />
-      </Screen>
-    );
-  }
-
+function LoadedClassified({ classified, onRefresh }) {
+  const { id } = classified;
   const headerAction = classified.isOwn ? (
     <DeleteClassifiedButton id={id} />
   ) : (
@@ -59,9 +46,25 @@ export default function ClassifiedDetailScreen() {
       }
       footer={footer}
     >
-      <ScrollBody onRefresh={query.refetch}>
+      <ScrollBody onRefresh={onRefresh}>
         <ClassifiedDetails classified={classified} />
       </ScrollBody>
     </Screen>
+  );
+}
+
+export default function ClassifiedDetailScreen() {
+  const { id, zip } = useLocalSearchParams();
+  const query = useClassified(id, zip);
+
+  return (
+    <QueryState
+      query={query}
+      renderFrame={(content) => (
+        <Screen header={<BackHeader title="Classified" />}>{content}</Screen>
+      )}
+    >
+      {(classified) => <LoadedClassified classified={classified} onRefresh={query.refetch} />}
+    </QueryState>
   );
 }
