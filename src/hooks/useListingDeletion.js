@@ -25,7 +25,7 @@ export function useListingDeletion({ listingType, listing, name }) {
       message: name,
       // A moderator's removal has already ended the listing's deals and chats.
       details: listing.isRemoved ? ['It leaves your listings for good.'] : CONSEQUENCES,
-      confirmLabel: 'Delete',
+      confirmLabel: `Delete ${noun}`,
       destructive: true,
     });
     if (isConfirmed) runDeletion(listing.id, `${upperFirst(noun)} deleted`);

@@ -102,7 +102,7 @@ describe('Delete', () => {
     const user = await renderFacilityRow();
     await pressButton(user, 'Delete Home north');
 
-    await pressButton(user, 'Delete');
+    await pressButton(user, 'Delete barn');
 
     expect(await screen.findByText('No listings yet — create one')).toBeOnTheScreen();
   });

@@ -36,7 +36,7 @@ export default function ListingsScreen() {
   return (
     <Screen
       header={<TabHeader title="My listings" actions={<NewListingButton />} />}
-      offlineMessage="You're offline. Reconnect to change your listings."
+      offlineMessage="You're offline. Reconnect to edit."
     >
       <PagedList
         query={{ ...query, refetch: handleRefresh }}
