@@ -33,7 +33,7 @@ CREATE INDEX classifieds_by_author ON classifieds (author_id);
 -- row_id order, so a page of the feed stops early whether its filters are rare or common.
 CREATE VIRTUAL TABLE classified_index USING fts5 (
   title, body, category, grid_cells,
-  content = 'classifieds', content_rowid = 'row_id', detail = column, columnsize = 0,
+  content = 'classifieds', content_rowid = 'row_id', columnsize = 0,
   tokenize = 'porter unicode61 remove_diacritics 2', prefix = '2 3 4 5 6 7 8'
 );
 -- Without this option, deleted words stay in the index until its segments merge.

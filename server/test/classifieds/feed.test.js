@@ -61,6 +61,12 @@ describe('GET /classifieds', () => {
     },
   );
 
+  it('accepts a letter that the index treats as a separator', async () => {
+    const { buyer } = await startFeed({ title: 'Gate' });
+
+    expect(await listTitles(buyer, { text: 'a\u19b0b' })).toEqual([]);
+  });
+
   it('requires every word of the text', async () => {
     const { buyer } = await startFeed({ title: 'Gate' }, { title: 'Bin' });
 
