@@ -7,6 +7,11 @@ export function getFileNames(photoId) {
   return { image: `${photoId}.jpg`, thumbnail: `${photoId}-thumbnail.jpg` };
 }
 
+/** The inverse of `getFileNames`. Lower case, because a file system may ignore the case. */
+export function parseFileName(fileName) {
+  return fileName.toLowerCase().split(/[-.]/)[0];
+}
+
 export function getPhotoUrl(photoId) {
   return URL_PREFIX + getFileNames(photoId).image;
 }
