@@ -444,7 +444,7 @@ paths:
       security: [verified: []]
       description: >-
         The four bounds, when given, replace the radius; they list what a map pin holds. The
-        `market` scope needs the producer role.
+        `market` scope needs the producer role; the `own` scope adds the author's private fields.
       parameters:
         - { $ref: '#/components/parameters/Scope' }
         - { $ref: '#/components/parameters/CenterZip' }
@@ -463,7 +463,7 @@ paths:
           description: A page
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/PublicFacilityPage' }
+              schema: { $ref: '#/components/schemas/FacilityPage' }
         default: { $ref: '#/components/responses/Error' }
   /nearby-wanted-posts:
     get:

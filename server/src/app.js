@@ -1,52 +1,58 @@
 import express from 'express';
 import helmet from 'helmet';
-import { createAlertRouter } from './alerts/routes.js';
-import { createAuthRouter } from './auth/routes.js';
-import { createBlockRouter } from './blocks/routes.js';
-import { createClassifiedRouter } from './classifieds/routes.js';
+import { addAlertRoutes } from './alerts/routes.js';
+import { addAuthRoutes } from './auth/routes.js';
+import { addBlockRoutes } from './blocks/routes.js';
+import { addClassifiedRoutes } from './classifieds/routes.js';
 import { API_BASE_PATH } from './contract.js';
-import { createConversationRouter } from './conversations/routes.js';
-import { ApiError } from './errors.js';
-import { createFacilityRouter } from './facilities/routes.js';
-import { createGeoRouter } from './geo/routes.js';
+import { addConversationRoutes } from './conversations/routes.js';
+import { addFacilityRoutes } from './facilities/routes.js';
+import { addGeoRoutes } from './geo/routes.js';
 import { createContractValidator } from './http/contract-validator.js';
 import { createErrorHandler } from './http/error-handler.js';
 import { createRequestLogger } from './http/request-logger.js';
-import { createListingSummaryRouter } from './listings/routes.js';
-import { createMapPinRouter } from './map-pins/routes.js';
-import { createMatchingRouter } from './matching/routes.js';
-import { createModerationRouter } from './moderation/routes.js';
-import { createPhotoRouter } from './photos/routes.js';
-import { createPriceRouter } from './prices/routes.js';
-import { createProfileRouter } from './profiles/routes.js';
-import { createWantedPostRouter } from './wanted-posts/routes.js';
+import { addListingSummaryRoutes } from './listings/routes.js';
+import { addMapPinRoutes } from './map-pins/routes.js';
+import { addMatchingRoutes } from './matching/routes.js';
+import { addModerationRoutes } from './moderation/routes.js';
+import { addPhotoRoutes } from './photos/routes.js';
+import { addPriceRoutes } from './prices/routes.js';
+import { addProfileRoutes } from './profiles/routes.js';
+import { addWantedPostRoutes } from './wanted-posts/routes.js';
 
 const MAX_JSON_BODY_SIZE = '64kb';
 
-function createHealthRouter({ database }) {
-  return express.Router().get('/health', (request, response) => {
+function addHealthRoutes(router, { database }) {
+  router.get('/health', (request, response) => {
     response.json(database.get("SELECT 'ok' AS status"));
   });
 }
 
-const ROUTER_FACTORIES = [
-  createHealthRouter,
-  createAuthRouter,
-  createProfileRouter,
-  createGeoRouter,
-  createFacilityRouter,
-  createWantedPostRouter,
-  createListingSummaryRouter,
-  createMatchingRouter,
-  createMapPinRouter,
-  createConversationRouter,
-  createAlertRouter,
-  createClassifiedRouter,
-  createPhotoRouter,
-  createPriceRouter,
-  createBlockRouter,
-  createModerationRouter,
+const ROUTE_ADDERS = [
+  addHealthRoutes,
+  addAuthRoutes,
+  addProfileRoutes,
+  addGeoRoutes,
+  addFacilityRoutes,
+  addWantedPostRoutes,
+  addListingSummaryRoutes,
+  addMatchingRoutes,
+  addMapPinRoutes,
+  addConversationRoutes,
+  addAlertRoutes,
+  addClassifiedRoutes,
+  addPhotoRoutes,
+  addPriceRoutes,
+  addBlockRoutes,
+  addModerationRoutes,
 ];
+
+/** All areas share one router, because Express yields to the event loop after each that misses. */
+function createApiRouter(context) {
+  const router = express.Router();
+  for (const addRoutes of ROUTE_ADDERS) addRoutes(router, context);
+  return router;
+}
 
 export function createApp(context, { validateResponses = false } = {}) {
   const app = express();
@@ -62,13 +68,7 @@ export function createApp(context, { validateResponses = false } = {}) {
   });
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createContractValidator(context, { validateResponses }));
-  app.use(
-    API_BASE_PATH,
-    ROUTER_FACTORIES.map((createRouter) => createRouter(context)),
-  );
-  app.use(() => {
-    throw new ApiError('not_found', `The path is not a route under ${API_BASE_PATH}`);
-  });
+  app.use(API_BASE_PATH, createApiRouter(context));
   app.use(createErrorHandler(context));
 
   return app;

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { createNotFoundError } from '../errors.js';
 import { listNewestFirst } from '../http/pagination.js';
 import { listAlerts, markAlertsRead } from './queries.js';
@@ -6,9 +5,8 @@ import { deleteSavedSearch, listSavedSearches } from './saved-search-queries.js'
 import { saveSearch } from './saved-searches.js';
 import { serializeAlert, serializeSavedSearch } from './serializers.js';
 
-export function createAlertRouter(context) {
+export function addAlertRoutes(router, context) {
   const { database } = context;
-  const router = Router();
 
   const serializeSearch = (search) => serializeSavedSearch(database, search);
 
@@ -40,6 +38,4 @@ export function createAlertRouter(context) {
     markAlertsRead(database, user.id, body.createdUntil);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { getClientNetwork } from '../http/client-network.js';
 import { consumeRateLimit } from '../rate-limits.js';
 import { refreshSession, revokeSession } from './sessions.js';
 import { normalizeEmail, redeemSignInCode, sendSignInCode } from './sign-in-codes.js';
 
-export function createAuthRouter(context) {
-  const router = Router();
-
+export function addAuthRoutes(router, context) {
   router.post('/auth/codes', async (request, response) => {
     const email = normalizeEmail(request.body.email);
     await consumeRateLimit(context, 'codesPerIp', getClientNetwork(request));
@@ -35,6 +32,4 @@ export function createAuthRouter(context) {
     revokeSession(context, request.user, request.sessionId);
     response.status(204).end();
   });
-
-  return router;
 }

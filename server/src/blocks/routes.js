@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { listNewestFirst } from '../http/pagination.js';
 import { serializeMember } from '../profiles/serializers.js';
 import { listBlockedUsers } from './queries.js';
 import { blockMember, unblockMember } from './service.js';
 
-export function createBlockRouter(context) {
-  const router = Router();
-
+export function addBlockRoutes(router, context) {
   router.get('/blocks', ({ user, query }, response) => {
     const listRows = (page) => listBlockedUsers(context.database, { blockerId: user.id, ...page });
     response.json(listNewestFirst(query.cursor, listRows, serializeMember));
@@ -21,6 +18,4 @@ export function createBlockRouter(context) {
     unblockMember(context, user, params.id);
     response.status(204).end();
   });
-
-  return router;
 }

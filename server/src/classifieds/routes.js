@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { assertAccess } from '../auth/access.js';
 import { BLUR_RADIUS_MILES } from '../geo/distance.js';
 import { getSearchCenter } from '../geo/zip-codes.js';
@@ -10,9 +9,8 @@ import { listClassifieds } from './queries.js';
 import { serializeClassified } from './serializers.js';
 import { createClassified, updateClassified } from './service.js';
 
-export function createClassifiedRouter(context) {
+export function addClassifiedRoutes(router, context) {
   const { database } = context;
-  const router = Router();
 
   function readClassified(user, id, centerZip) {
     const classified = getViewableListing(database, user, 'classified', id);
@@ -60,6 +58,4 @@ export function createClassifiedRouter(context) {
     deleteListing(context, user, 'classified', params.id);
     response.status(204).end();
   });
-
-  return router;
 }

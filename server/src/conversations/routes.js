@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { createOnce } from '../http/idempotency.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../http/pagination.js';
 import { getOwnListing } from '../listings/access.js';
@@ -46,9 +45,8 @@ function listMessages(database, conversationId, { cursor, afterSequence = 0 }) {
   });
 }
 
-export function createConversationRouter(context) {
+export function addConversationRoutes(router, context) {
   const { database } = context;
-  const router = Router();
 
   router.get('/conversations', ({ user, query }, response) => {
     response.json(listConversations(context, user, query));
@@ -83,6 +81,4 @@ export function createConversationRouter(context) {
     setDealStatus(context, user, params.id, body);
     response.json(readConversation(context, params.id, user.id));
   });
-
-  return router;
 }

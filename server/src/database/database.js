@@ -11,8 +11,9 @@ function encodeParameter(value) {
   return value;
 }
 
-function decodeRow(values, columns) {
-  const row = {};
+function decodeRow(values, { columns, emptyRow }) {
+  // V8 turns an object into a slow dictionary when many computed keys are added to it.
+  const row = { ...emptyRow };
   columns.forEach(({ key, decode }, index) => {
     const value = values[index];
     row[key] = decode && value !== null ? decode(value) : value;
@@ -40,7 +41,8 @@ export function openDatabase(source) {
     const columns = statement
       .columns()
       .map(({ name, type }) => ({ key: camelCase(name), decode: DECODERS_BY_COLUMN_TYPE[type] }));
-    return { statement, columns };
+    const emptyRow = Object.fromEntries(columns.map(({ key }) => [key, null]));
+    return { statement, columns, emptyRow };
   });
   const runInTransaction = connection.transaction((work) => work());
   const commitCallbacks = [];
@@ -53,15 +55,15 @@ export function openDatabase(source) {
      * because better-sqlite3's get() does not report a failed autocommit.
      */
     get(sql, parameters) {
-      const { statement, columns } = prepareRead(sql);
-      const values = statement.get(mapValues(parameters, encodeParameter));
-      return values && decodeRow(values, columns);
+      const query = prepareRead(sql);
+      const values = query.statement.get(mapValues(parameters, encodeParameter));
+      return values && decodeRow(values, query);
     },
 
     all(sql, parameters) {
-      const { statement, columns } = prepareRead(sql);
-      const rows = statement.all(mapValues(parameters, encodeParameter));
-      return rows.map((values) => decodeRow(values, columns));
+      const query = prepareRead(sql);
+      const rows = query.statement.all(mapValues(parameters, encodeParameter));
+      return rows.map((values) => decodeRow(values, query));
     },
 
     /** Returns the number of changed rows. */

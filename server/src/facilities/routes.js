@@ -1,9 +1,9 @@
-import { createListingRouter } from '../listings/routes.js';
+import { addListingRoutes } from '../listings/routes.js';
 import { serializeFacilityDetail, serializeOwnFacility } from './serializers.js';
 import { confirmFacility, createFacility, updateFacility } from './service.js';
 
-export function createFacilityRouter(context) {
-  return createListingRouter(context, {
+export function addFacilityRoutes(router, context) {
+  addListingRoutes(router, context, {
     path: '/facilities',
     listingType: 'facility',
     operations: {

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { getNearestZipCode, getZipCode } from './zip-codes.js';
 
-export function createGeoRouter({ database }) {
-  const router = Router();
-
+export function addGeoRoutes(router, { database }) {
   router.get('/zip-codes/:zip', (request, response) => {
     response.json(getZipCode(database, request.params.zip));
   });
@@ -11,6 +8,4 @@ export function createGeoRouter({ database }) {
   router.get('/nearest-zip-code', (request, response) => {
     response.json(getNearestZipCode(database, request.query));
   });
-
-  return router;
 }

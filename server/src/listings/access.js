@@ -18,13 +18,17 @@ export function getEditableListing(database, user, listingType, id) {
   return listing;
 }
 
-/** A listing that the user could come across without having a thread about it. */
-export function getPublishedListing(database, user, listingType, id) {
+function assertPublished(user, listingType, id, listing) {
   assertAccess(user, LISTING_TYPES[listingType].viewerAccess);
-  const listing = findListing(database, listingType, id);
   const isPublished =
     listing?.authorVerification === 'verified' && !listing.hidden && !listing.isRemoved;
   if (!isPublished) throw createNotFoundError(listingType, id);
+}
+
+/** A listing that the user could come across without having a thread about it. */
+export function getPublishedListing(database, user, listingType, id) {
+  const listing = findListing(database, listingType, id);
+  assertPublished(user, listingType, id, listing);
   return listing;
 }
 
@@ -33,5 +37,6 @@ export function getViewableListing(database, user, listingType, id) {
   const listing = findListing(database, listingType, id);
   if (listing?.authorId === user.id) return listing;
   if (listing && !listing.isRemoved && isListingParticipant(database, id, user.id)) return listing;
-  return getPublishedListing(database, user, listingType, id);
+  assertPublished(user, listingType, id, listing);
+  return listing;
 }

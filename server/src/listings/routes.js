@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { createOnce } from '../http/idempotency.js';
 import { listNewestFirst } from '../http/pagination.js';
 import { getViewableListing } from './access.js';
@@ -10,9 +9,8 @@ import { deleteListing } from './service.js';
  *
  * @param {object} operations The listing type's functions. Each takes the context first.
  */
-export function createListingRouter(context, { path, listingType, operations }) {
+export function addListingRoutes(router, context, { path, listingType, operations }) {
   const { database } = context;
-  const router = Router();
 
   const serializeOwn = (listing) => operations.serializeOwn(context, listing);
   const readOwn = (id) => serializeOwn(findListing(database, listingType, id));
@@ -51,12 +49,10 @@ export function createListingRouter(context, { path, listingType, operations }) 
     deleteListing(context, user, listingType, params.id);
     response.status(204).end();
   });
-
-  return router;
 }
 
-export function createListingSummaryRouter({ database }) {
-  return Router().get('/listing-summary', ({ user }, response) => {
+export function addListingSummaryRoutes(router, { database }) {
+  router.get('/listing-summary', ({ user }, response) => {
     response.json(getListingSummary(database, user.id));
   });
 }

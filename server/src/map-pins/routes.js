@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { isVerified } from '../auth/access.js';
 import { queryMarket } from '../matching/replica/market-replica.js';
 import { readBounds, readFilters, readScopeAuthorId } from '../matching/search-request.js';
@@ -23,8 +22,8 @@ async function listMapPins(context, user, query) {
   return clusters.map((cluster) => serializePin(cluster, user));
 }
 
-export function createMapPinRouter(context) {
-  return Router().get('/map-pins', async ({ user, query }, response) => {
+export function addMapPinRoutes(router, context) {
+  router.get('/map-pins', async ({ user, query }, response) => {
     await consumeRateLimit(context, 'mapViews', user.id);
     response.json({ pins: await listMapPins(context, user, query) });
   });

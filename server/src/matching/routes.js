@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { consumeRateLimit } from '../rate-limits.js';
 import {
   getWantedFitCounts,
@@ -8,9 +7,7 @@ import {
   searchMatches,
 } from './service.js';
 
-export function createMatchingRouter(context) {
-  const router = Router();
-
+export function addMatchingRoutes(router, context) {
   function addSearchRoute(path, limitName, search) {
     router.get(path, async (request, response) => {
       await consumeRateLimit(context, limitName, request.user.id);
@@ -37,6 +34,4 @@ export function createMatchingRouter(context) {
   );
 
   addSearchRoute('/wanted-fit-counts', 'searches', ({ user }) => getWantedFitCounts(context, user));
-
-  return router;
 }

@@ -73,7 +73,10 @@ export async function listNearbyListings(context, user, listingType, query) {
   const listingsById = getListingsById(context.database, listingType, getIds(entries), authorId);
   return serializePage(entries, listingsById, (listing) =>
     listingType === 'facility'
-      ? serializeFoundFacility(context, listing, { user, criteria })
+      ? {
+          ...(authorId && serializeOwnFacility(context, listing)),
+          ...serializeFoundFacility(context, listing, { user, criteria }),
+        }
       : serializeFoundWantedPost(listing, { user, center }),
   );
 }

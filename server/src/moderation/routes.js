@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { getZipCode } from '../geo/zip-codes.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../http/pagination.js';
 import { findUser } from '../profiles/queries.js';
@@ -10,9 +9,8 @@ import { listOldestOpenFlags } from './flag-queries.js';
 import { createFlag, resolveFlag } from './flags.js';
 import { serializeFlag, serializeFlaggedContent } from './serializers.js';
 
-export function createModerationRouter(context) {
+export function addModerationRoutes(router, context) {
   const { database } = context;
-  const router = Router();
 
   const serializeUser = (user) => serializeReviewUser(user, getZipCode(database, user.homeZip));
 
@@ -61,6 +59,4 @@ export function createModerationRouter(context) {
     resolveFlag(context, params.id, body.resolution);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { createPriceReport, getNextReportAt } from './reports.js';
 import { getPriceSummary } from './summaries.js';
 
-export function createPriceRouter(context) {
-  const router = Router();
-
+export function addPriceRoutes(router, context) {
   router.post('/price-reports', (request, response) => {
     const { user, body } = request;
     createPriceReport(context, user, body, request.get('Idempotency-Key'));
@@ -17,6 +14,4 @@ export function createPriceRouter(context) {
       nextReportAt: getNextReportAt(context, user, query),
     });
   });
-
-  return router;
 }

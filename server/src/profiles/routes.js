@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { countUnreadAlerts } from '../alerts/queries.js';
 import { countUnreadMessages } from '../conversations/participant-queries.js';
 import { getZipCode } from '../geo/zip-codes.js';
@@ -8,9 +7,8 @@ import { findUser } from './queries.js';
 import { serializeOwnUser } from './serializers.js';
 import { assertProfileExists, createProfile, updateProfile } from './service.js';
 
-export function createProfileRouter(context) {
+export function addProfileRoutes(router, context) {
   const { database } = context;
-  const router = Router();
 
   function readProfile(userId) {
     const user = findUser(database, userId);
@@ -48,6 +46,4 @@ export function createProfileRouter(context) {
       alertCount: countUnreadAlerts(database, user.id),
     });
   });
-
-  return router;
 }

@@ -1,9 +1,9 @@
-import { createListingRouter } from '../listings/routes.js';
+import { addListingRoutes } from '../listings/routes.js';
 import { serializeOwnWantedPost, serializeWantedPostDetail } from './serializers.js';
 import { confirmWantedPost, createWantedPost, updateWantedPost } from './service.js';
 
-export function createWantedPostRouter(context) {
-  return createListingRouter(context, {
+export function addWantedPostRoutes(router, context) {
+  addListingRoutes(router, context, {
     path: '/wanted-posts',
     listingType: 'wanted',
     operations: {

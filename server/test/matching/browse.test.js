@@ -68,6 +68,15 @@ describe('GET /nearby-facilities', () => {
     ]);
   });
 
+  it('includes the label in the own scope', async () => {
+    const { owner, addFacility } = await startMarket();
+    await addFacility({ label: 'Home north' });
+
+    const facilities = await listAll(owner, '/nearby-facilities', { scope: 'own' });
+
+    expect(facilities).toMatchObject([{ label: 'Home north' }]);
+  });
+
   it('returns 403 for the market scope without the producer role', async () => {
     const { owner } = await startMarket();
 
