@@ -722,10 +722,6 @@ paths:
       summary: List a thread's messages, newest first
       security: [member: []]
       parameters:
-        - name: afterSequence
-          in: query
-          description: Keeps the messages with a greater `sequence`, for backfill.
-          schema: { $ref: '#/components/schemas/Sequence' }
         - { $ref: '#/components/parameters/Cursor' }
       responses:
         '200':

@@ -8,18 +8,56 @@ import { getDateInDays, rewindContext } from './timeline.js';
 
 // A ZIP code in each of the densest hog counties, and Ames, where the test logins live.
 const MEMBER_COUNT_BY_ZIP = {
-  ...{ 50010: 14, 50595: 16, 50126: 16, 51250: 20, 52353: 14, 51246: 12, 51031: 12, 50511: 12 },
-  ...{ 56031: 12, 56001: 10, 28349: 16, 28328: 14, 28337: 8, 73942: 6 },
+  50010: 14,
+  50595: 16,
+  50126: 16,
+  51250: 20,
+  52353: 14,
+  51246: 12,
+  51031: 12,
+  50511: 12,
+  56031: 12,
+  56001: 10,
+  28349: 16,
+  28328: 14,
+  28337: 8,
+  73942: 6,
 };
 const REGION_RADIUS_MILES = 20;
 
 const PSEUDONYM_PREFIXES = [
-  ...['Boone', 'North', 'Willow', 'Maple', 'Rock', 'Silver', 'Hickory', 'Otter', 'Walnut'],
-  ...['Eagle', 'Sugar', 'Beaver', 'Clover', 'Pleasant', 'Timber', 'Buffalo', 'Plum'],
+  'Boone',
+  'North',
+  'Willow',
+  'Maple',
+  'Rock',
+  'Silver',
+  'Hickory',
+  'Otter',
+  'Walnut',
+  'Eagle',
+  'Sugar',
+  'Beaver',
+  'Clover',
+  'Pleasant',
+  'Timber',
+  'Buffalo',
+  'Plum',
 ];
 const PSEUDONYM_SUFFIXES = [
-  ...['Valley', 'Forty', 'Creek', 'Grove', 'Hollow', 'Bend', 'Crossing', 'Knoll', 'Meadow'],
-  ...['Bottoms', 'Corner', 'Hill', 'Run'],
+  'Valley',
+  'Forty',
+  'Creek',
+  'Grove',
+  'Hollow',
+  'Bend',
+  'Crossing',
+  'Knoll',
+  'Meadow',
+  'Bottoms',
+  'Corner',
+  'Hill',
+  'Run',
 ];
 
 const FINISHING_CAPACITIES = [1000, 1100, 1200, 1200, 1250, 2400, 2400, 2480, 2500, 4800, 5000];

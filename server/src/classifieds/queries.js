@@ -4,8 +4,18 @@ import { AUTHOR_COLUMNS } from '../profiles/queries.js';
 import { buildMatchExpression } from './match-expression.js';
 
 const UPSERT_SQL = buildListingUpsert('classified', [
-  ...['category', 'title', 'body', 'priceCents', 'photoIds', 'status', 'createdAt'],
-  ...['zip', 'latPublic', 'lngPublic', 'areaName', 'gridCells'],
+  'category',
+  'title',
+  'body',
+  'priceCents',
+  'photoIds',
+  'status',
+  'createdAt',
+  'zip',
+  'latPublic',
+  'lngPublic',
+  'areaName',
+  'gridCells',
 ]);
 
 const IS_PUBLISHED = "NOT listing.is_removed AND users.verification = 'verified'";

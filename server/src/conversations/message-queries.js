@@ -33,8 +33,7 @@ export function findMessageBySequence(database, conversationId, sequence) {
 export function listMessagePage(database, page) {
   return database.all(
     `${SELECT_MESSAGES}
-     WHERE conversation_id = @conversationId
-       AND sequence > @afterSequence AND sequence < @beforeSequence
+     WHERE conversation_id = @conversationId AND sequence < @beforeSequence
      ORDER BY sequence DESC LIMIT @limit`,
     page,
   );

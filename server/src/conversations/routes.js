@@ -30,11 +30,10 @@ function listConversations(context, user, { cursor, wantedPostId = null }) {
   });
 }
 
-function listMessages(database, conversationId, { cursor, afterSequence = 0 }) {
+function listMessages(database, conversationId, { cursor }) {
   const [beforeSequence] = decodeCursor(cursor, [Number.MAX_SAFE_INTEGER]);
   const rows = listMessagePage(database, {
     conversationId,
-    afterSequence,
     beforeSequence,
     limit: MESSAGE_PAGE_SIZE + 1,
   });

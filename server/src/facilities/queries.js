@@ -1,11 +1,29 @@
 import { buildListingUpsert } from '../listings/queries.js';
 
 const UPSERT_SQL = buildListingUpsert('facility', [
-  ...['label', 'zip', 'streetPrivate', 'latExact', 'lngExact'],
-  ...['latPublic', 'lngPublic', 'areaName', 'state'],
-  ...['capacityHead', 'barnType', 'ventilation', 'feeding', 'biosecurity', 'notes'],
-  ...['availableFrom', 'availableUntil', 'askingRateCents', 'rateIncludes'],
-  ...['hidden', 'needsNextOpenDate', 'confirmedAt', 'updatedAt'],
+  'label',
+  'zip',
+  'streetPrivate',
+  'latExact',
+  'lngExact',
+  'latPublic',
+  'lngPublic',
+  'areaName',
+  'state',
+  'capacityHead',
+  'barnType',
+  'ventilation',
+  'feeding',
+  'biosecurity',
+  'notes',
+  'availableFrom',
+  'availableUntil',
+  'askingRateCents',
+  'rateIncludes',
+  'hidden',
+  'needsNextOpenDate',
+  'confirmedAt',
+  'updatedAt',
 ]);
 
 export function upsertFacility(database, facility) {

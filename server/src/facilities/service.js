@@ -35,8 +35,13 @@ const RULES = {
   validate: validateFacility,
   upsert: upsertFacility,
   matchFields: [
-    ...['zip', 'capacityHead', 'barnType', 'biosecurity'],
-    ...['availableFrom', 'availableUntil', 'hidden'],
+    'zip',
+    'capacityHead',
+    'barnType',
+    'biosecurity',
+    'availableFrom',
+    'availableUntil',
+    'hidden',
   ],
 };
 

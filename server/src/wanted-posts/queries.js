@@ -1,9 +1,24 @@
 import { buildListingUpsert } from '../listings/queries.js';
 
 const UPSERT_SQL = buildListingUpsert('wanted', [
-  ...['zip', 'latExact', 'lngExact', 'latPublic', 'lngPublic', 'areaName', 'radiusMiles'],
-  ...['headCount', 'entryWeightLb', 'targetWeightLb', 'startDate', 'durationWeeks'],
-  ...['biosecurity', 'barnTypes', 'notes', 'hidden', 'confirmedAt', 'updatedAt'],
+  'zip',
+  'latExact',
+  'lngExact',
+  'latPublic',
+  'lngPublic',
+  'areaName',
+  'radiusMiles',
+  'headCount',
+  'entryWeightLb',
+  'targetWeightLb',
+  'startDate',
+  'durationWeeks',
+  'biosecurity',
+  'barnTypes',
+  'notes',
+  'hidden',
+  'confirmedAt',
+  'updatedAt',
 ]);
 
 export function upsertWantedPost(database, wantedPost) {

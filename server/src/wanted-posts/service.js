@@ -27,8 +27,14 @@ const RULES = {
   validate: validateWantedPost,
   upsert: upsertWantedPost,
   matchFields: [
-    ...['zip', 'radiusMiles', 'headCount', 'barnTypes', 'biosecurity'],
-    ...['startDate', 'durationWeeks', 'hidden'],
+    'zip',
+    'radiusMiles',
+    'headCount',
+    'barnTypes',
+    'biosecurity',
+    'startDate',
+    'durationWeeks',
+    'hidden',
   ],
 };
 
