@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildFacility, buildPage, buildProfile, buildWantedPost } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { buildMatch, buildMatches, buildSavedSearch, getLastParams, pressButton } from './support';
+import { buildMatch, buildMatches, buildSavedSearch, getLastParams } from './support';
 
 function buildAlert(overrides) {
   return { id: 'alert-1', listingType: 'facility', isRead: false, createdAt: 2000, ...overrides };

@@ -1,16 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { endSession, startSession } from '../../src/api/sessionLifecycle';
 import { buildPage, buildTokens, buildWantedPost } from '../support/fixtures';
+import { chooseDate, pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import {
-  buildMatch,
-  buildMatches,
-  chooseDate,
-  getLastParams,
-  pressButton,
-  STORY_CITY,
-} from './support';
+import { buildMatch, buildMatches, getLastParams, STORY_CITY } from './support';
 
 beforeEach(() => {
   mockApi.onGet('/map-pins').reply(200, { pins: [] });
@@ -48,8 +42,8 @@ describe('the filter sheet', () => {
     await user.paste(screen.getByLabelText('Near ZIP'), '50248-1234');
     fireEvent(screen.getByLabelText(/^Tolerance/), 'valueChange', 0);
     fireEvent(screen.getByLabelText('Radius'), 'valueChange', 120);
-    await chooseDate(user, 'Pigs in', '2099-03-08');
-    await chooseDate(user, 'Pigs out', '2099-07-05');
+    await chooseDate(user, /^Pigs in/, '2099-03-08');
+    await chooseDate(user, /^Pigs out/, '2099-07-05');
     await user.press(screen.getByRole('checkbox', { name: 'Nursery' }));
     await user.press(screen.getByRole('checkbox', { name: 'Shower-in' }));
     await user.press(screen.getByRole('checkbox', { name: 'Truck wash' }));
@@ -123,8 +117,8 @@ describe('the filter sheet', () => {
   it('refuses an end date before the start date', async () => {
     const user = await openFilterSheet();
 
-    await chooseDate(user, 'Pigs out', '2099-03-01');
-    await chooseDate(user, 'Pigs in', '2099-03-08');
+    await chooseDate(user, /^Pigs out/, '2099-03-01');
+    await chooseDate(user, /^Pigs in/, '2099-03-08');
     await pressButton(user, 'Search');
 
     expect(await screen.findByText(/can't be before the start date/)).toBeOnTheScreen();

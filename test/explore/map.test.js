@@ -6,9 +6,10 @@ import {
   buildProfile,
   buildWantedPost,
 } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { buildMatch, buildPin, getLastParams, pressButton, STORY_CITY } from './support';
+import { buildMatch, buildPin, getLastParams, STORY_CITY } from './support';
 
 const SPREAD_CLUSTER = {
   lat: 42.1,

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 import { buildPage } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 import {
@@ -9,7 +10,6 @@ import {
   buildMatches,
   buildSavedSearch,
   getLastParams,
-  pressButton,
 } from './support';
 
 const SEARCH_URL = '/matches?headCount=2400';

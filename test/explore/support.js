@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFacility, buildMember, buildPage, buildZipCode } from '../support/fixtures';
 import { getRequests } from '../support/mockApi';
 
@@ -79,13 +78,4 @@ export function buildSavedSearch(overrides) {
 
 export function getLastParams(url) {
   return getRequests('get', url).at(-1)?.params;
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-export async function chooseDate(user, label, date) {
-  await pressButton(user, new RegExp(`^${label}`));
-  fireEvent.changeText(screen.getByLabelText('Date picker'), date);
 }

@@ -1,15 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { buildError, buildFacility, buildProfile } from '../support/fixtures';
+import { chooseDate, fillFields, pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import {
-  buildOwnFacility,
-  chooseDate,
-  fillFields,
-  getDateFromToday,
-  mockOwnListings,
-  pressButton,
-} from './support';
+import { buildOwnFacility, getDateFromToday, mockOwnListings } from './support';
 
 async function renderFilledEditor(textsByLabel) {
   const { user } = await renderApp('/facilities/new');

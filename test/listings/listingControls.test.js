@@ -2,16 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { getToday } from '../../src/utils/dates';
 import { buildError } from '../support/fixtures';
+import { chooseDate, pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import {
-  buildOwnFacility,
-  buildOwnWantedPost,
-  chooseDate,
-  getDateFromToday,
-  mockOwnListings,
-  pressButton,
-} from './support';
+import { buildOwnFacility, buildOwnWantedPost, getDateFromToday, mockOwnListings } from './support';
 
 const FACILITY_PATH = '/facilities/facility-1';
 

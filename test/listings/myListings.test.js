@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildError, buildPage, buildProfile, buildWantedPost } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import { buildOwnFacility, buildOwnWantedPost, mockOwnListings, pressButton } from './support';
+import { buildOwnFacility, buildOwnWantedPost, mockOwnListings } from './support';
 
 const ONE_OF_EACH = { facilities: [buildOwnFacility()], wantedPosts: [buildOwnWantedPost()] };
 

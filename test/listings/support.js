@@ -1,4 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { addCalendarDays, getToday } from '../../src/utils/dates';
 import {
   buildFacility,
@@ -77,20 +76,4 @@ export function mockOwnListings({ facilities = [], wantedPosts = [], summary } =
     wantedHeadCount: 0,
     ...summary,
   });
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
-/** Opens a date picker with the button `buttonName`, and confirms `date`. */
-export async function chooseDate(user, buttonName, date) {
-  await pressButton(user, buttonName);
-  fireEvent.changeText(screen.getByLabelText('Date picker'), date);
-}
-
-export async function fillFields(user, textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await user.paste(await screen.findByLabelText(label), text);
-  }
 }

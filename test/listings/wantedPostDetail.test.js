@@ -2,15 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { getToday } from '../../src/utils/dates';
 import { formatFullDate } from '../../src/utils/formatters';
 import { buildError, buildPage, buildProfile, buildWantedPost } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
-import {
-  buildOwnFacility,
-  buildOwnWantedPost,
-  getDateFromToday,
-  mockOwnListings,
-  pressButton,
-} from './support';
+import { buildOwnFacility, buildOwnWantedPost, getDateFromToday, mockOwnListings } from './support';
 
 const POST_PATH = '/wanted-posts/wanted-post-1';
 

@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { formatFullDate } from '../../src/utils/formatters';
+import { chooseDate, fillFields, pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import {
-  buildOwnWantedPost,
-  chooseDate,
-  fillFields,
-  getDateFromToday,
-  mockOwnListings,
-  pressButton,
-} from './support';
+import { buildOwnWantedPost, getDateFromToday, mockOwnListings } from './support';
 
 const FINISHING_WEIGHTS = { 'Entry weight': '50', 'Target weight': '280' };
 

@@ -8,9 +8,9 @@ import { getOptions, STATUS_TONES } from '../../utils/labels';
 import { getListingBadge, getStatusLabel, LISTING_TYPES } from '../../utils/listings';
 import Badge from '../Badge';
 import Banner from '../Banner';
+import RadioOption from '../RadioOption';
 import Sheet from '../Sheet';
 import Touchable from '../Touchable';
-import StatusOption from './StatusOption';
 
 function describeHeldStatus(listingType, status) {
   return `A deal in Chats keeps this ${getStatusLabel(listingType, status)} until it is closed or cancelled.`;
@@ -62,7 +62,7 @@ export default function StatusChip({ listingType, listing, name }) {
           )}
           <View role="radiogroup" aria-label="Status" style={styles.options}>
             {getOptions(statusEnumName).map(({ value, label }) => (
-              <StatusOption
+              <RadioOption
                 key={value}
                 label={label}
                 description={statusDescriptions[value]}

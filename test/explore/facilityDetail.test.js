@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 import { buildError, buildFacility, buildPage } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { buildMatch, buildMatches, getLastParams, pressButton } from './support';
+import { buildMatch, buildMatches, getLastParams } from './support';
 
 const DATES = 'startDate=2099-03-08&endDate=2099-07-05';
 const OWN_FIELDS = { isOwn: true, label: 'Home north', zip: '50010', manualStatus: 'available' };
