@@ -1,3 +1,4 @@
+import times from 'lodash-es/times.js';
 import { contract } from '../../src/contract.js';
 import { createFacility } from '../../src/facilities/service.js';
 import { getBoundingBox } from '../../src/geo/distance.js';
@@ -8,9 +9,9 @@ import { getDateInDays, rewindContext } from './timeline.js';
 
 // A ZIP code in each of the densest hog counties, and Ames, where the test logins live.
 const MEMBER_COUNT_BY_ZIP = {
-  50010: 14,
-  50595: 16,
-  50126: 16,
+  50010: 6,
+  50595: 10,
+  50126: 10,
   51250: 20,
   52353: 14,
   51246: 12,
@@ -24,6 +25,8 @@ const MEMBER_COUNT_BY_ZIP = {
   73942: 6,
 };
 const REGION_RADIUS_MILES = 20;
+// Towns around Ames with a single barn each, so that the first map shows pills beside clusters.
+const ISOLATED_ZIPS = ['50220', '50129', '50208', '50003', '50158', '50125', '50009'];
 
 const PSEUDONYM_PREFIXES = [
   'Boone',
@@ -97,13 +100,13 @@ const WANTED_NOTES = [
 
 const { BiosecurityTag, RateInclusion } = contract.components.schemas;
 
-function seedFacility(context, random, owner, siteNumber) {
+function seedFacility(context, random, owner, { label, zip }) {
   const { barnType, capacities, rateDollars } = random.drawItem(BARN_KINDS);
   const openDayCount = random.drawInteger(0, 75);
   const hasRate = random.drawBoolean(0.7);
   createFacility(context, owner, {
-    label: `Site ${siteNumber}`,
-    zip: owner.homeZip,
+    label,
+    zip,
     barnType,
     capacityHead: random.drawItem(capacities),
     availableFrom: getDateInDays(context, openDayCount),
@@ -154,19 +157,24 @@ function seedMarketMember(context, random, memberIndex, homeZip) {
   });
 }
 
+/** The ZIP code of each member's barns; the first is also the member's home. */
+function drawSiteZips(database, random) {
+  const regionalZips = Object.entries(MEMBER_COUNT_BY_ZIP).flatMap(([zip, memberCount]) => {
+    const regionZips = listRegionZips(database, zip);
+    return times(memberCount, () =>
+      times(random.drawInteger(1, 3), () => random.drawItem(regionZips)),
+    );
+  });
+  return [...regionalZips, ...ISOLATED_ZIPS.map((zip) => [zip])];
+}
+
 /** Seeds members with their barns and Wanted posts, and returns the members. */
 export function seedMarket(context, random) {
-  const homeZips = Object.entries(MEMBER_COUNT_BY_ZIP).flatMap(([zip, memberCount]) => {
-    const regionZips = listRegionZips(context.database, zip);
-    return Array.from({ length: memberCount }, () => random.drawItem(regionZips));
-  });
-
-  return homeZips.map((homeZip, memberIndex) => {
-    const member = seedMarketMember(context, random, memberIndex, homeZip);
+  return drawSiteZips(context.database, random).map((siteZips, memberIndex) => {
+    const member = seedMarketMember(context, random, memberIndex, siteZips[0]);
     const postingContext = rewindContext(context, random.drawInteger(1, 35));
-    const siteCount = random.drawInteger(1, 3);
-    for (let siteNumber = 1; siteNumber <= siteCount; siteNumber += 1) {
-      seedFacility(postingContext, random, member, siteNumber);
+    for (const [siteIndex, zip] of siteZips.entries()) {
+      seedFacility(postingContext, random, member, { label: `Site ${siteIndex + 1}`, zip });
     }
     if (random.drawBoolean(0.4)) seedWantedPost(postingContext, random, member);
     return member;
