@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import maxBy from 'lodash/maxBy';
 import { listMapPins } from '../api/matches';
 import { toViewportParams } from '../utils/mapPins';
@@ -22,6 +23,7 @@ function findLatestData(queryClient, queryKey) {
 export function useMapPins(layer, viewport, { enabled = true } = {}) {
   const queryClient = useQueryClient();
   const { isVerified } = useProfile();
+  const isFocused = useIsFocused();
   const viewportParams = viewport && toViewportParams(viewport);
   // A string, because an object in a key prefix would also match the layers with more filters.
   const layerKey = ['map-pins', JSON.stringify({ ...layer, isVerified })];
@@ -30,6 +32,8 @@ export function useMapPins(layer, viewport, { enabled = true } = {}) {
     queryKey: [...layerKey, viewportParams],
     queryFn: () => listMapPins({ ...layer, ...viewportParams }),
     enabled: enabled && viewport !== null,
+    // The tab stays mounted, so this is what refreshes the pins each time the member returns to it.
+    subscribed: isFocused,
     gcTime: VIEWPORT_GC_TIME_MS,
   });
 

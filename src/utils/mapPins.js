@@ -6,7 +6,7 @@ const MILES_PER_DEGREE_OF_LATITUDE = 69;
 const MAX_ZOOM = 22;
 
 // Rounding the zoom down merges pins that have room, and rounding it to the nearest overlaps them.
-const ZOOM_ROUNDING_BIAS = 0.25;
+const ZOOM_ROUNDING_BIAS = 0.4;
 
 /** Zooming in separates nothing beyond this level, or inside this radius, given the 5-mile blur. */
 const MAX_SEPARATING_ZOOM = 10;
@@ -15,6 +15,9 @@ const MIN_FIT_RADIUS_MILES = 4;
 const MAX_FIT_RADIUS_MILES = 1000;
 const CLUSTER_FIT_MARGIN = 1.4;
 const ZOOM_OUT_SCALE = 1.5;
+
+// Fitting this fraction of the map's width zooms in slightly, so that no pin joins a cluster.
+const REVEAL_WIDTH_FRACTION = 0.8;
 
 /**
  * The viewport parameters of GET /map-pins. The bounds are widened to a grid of half tiles, so
@@ -48,6 +51,21 @@ function getEnclosingArea({ west, south, east, north }, scale) {
 export function getClusterArea(bounds, zoom) {
   const area = getEnclosingArea(bounds, CLUSTER_FIT_MARGIN);
   return zoom < MAX_SEPARATING_ZOOM && area.radiusMiles >= MIN_FIT_RADIUS_MILES ? area : null;
+}
+
+/**
+ * The area that brings `pin` above the middle of the map, or null when the bottom `coveredFraction`
+ * of `bounds` does not contain it.
+ */
+export function getRevealArea(pin, { west, south, east, north }, coveredFraction) {
+  if (pin.lat - south >= (north - south) * coveredFraction) return null;
+
+  const { radiusMiles } = getEnclosingArea(
+    { west, east, south: pin.lat, north: pin.lat },
+    REVEAL_WIDTH_FRACTION,
+  );
+  const latitude = pin.lat - radiusMiles / MILES_PER_DEGREE_OF_LATITUDE / 4;
+  return { latitude, longitude: pin.lng, radiusMiles };
 }
 
 export function getZoomedOutArea(bounds) {

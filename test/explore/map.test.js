@@ -92,6 +92,18 @@ describe("the producer's map", () => {
     expect(getLastParams('/nearby-facilities')).toMatchObject({ west: '-93.6', north: '42.1' });
   });
 
+  it('reloads the pins on returning to the tab', async () => {
+    mockPins();
+    const { user } = await renderApp('/');
+    await screen.findByText('No barns in this area');
+    await user.press(screen.getByRole('tab', { name: 'Profile' }));
+    mockPins(buildPin());
+
+    await user.press(screen.getByRole('tab', { name: 'Explore' }));
+
+    expect(await screen.findByRole('button', { name: 'Barn, 2,400 head' })).toBeOnTheScreen();
+  });
+
   it('offers to zoom out of an empty viewport', async () => {
     mockPins();
     const { user } = await renderApp('/');

@@ -1,11 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { showVerificationNotice } from '../../hooks/useActionGate';
 import { useMapPins } from '../../hooks/useMapPins';
 import { useProfile } from '../../hooks/useProfile';
 import { SIZES, SPACING } from '../../theme';
-import { getClusterArea, getZoomedOutArea } from '../../utils/mapPins';
+import { getClusterArea, getRevealArea, getZoomedOutArea } from '../../utils/mapPins';
+import { positionPins } from '../../utils/pinLayout';
 import MapStatus from './MapStatus';
 import PinMap from './PinMap';
 import SelectedPinCard from './SelectedPinCard';
@@ -14,6 +15,9 @@ const OWN_FACILITY_LAYER = { listingType: 'facility', scope: 'own' };
 
 // High enough to leave the map provider's attribution visible.
 const OVERLAY_BOTTOM = 28;
+
+// The part of the map that the selected pin's card covers, with room for the pin's circle.
+const CARD_AREA_HEIGHT = 220;
 
 /**
  * `search` is a `useExploreSearch` result, and `topInset` the height of the controls over the map.
@@ -24,6 +28,7 @@ export default function ExploreMap({ ref, search, topInset, action }) {
   const { listingType, center, criteria, filters } = search;
   const router = useRouter();
   const { isVerified } = useProfile();
+  const { height: windowHeight } = useWindowDimensions();
   const mapRef = useRef(null);
   const [viewport, setViewport] = useState(null);
   const [selectedPinId, setSelectedPinId] = useState(null);
@@ -51,13 +56,21 @@ export default function ExploreMap({ ref, search, topInset, action }) {
     }
   };
 
+  const handleListingPress = (pin) => {
+    setSelectedPinId(pin.id);
+    const area = getRevealArea(pin, viewport.bounds, CARD_AREA_HEIGHT / windowHeight);
+    if (area) mapRef.current.fitArea(area);
+  };
+
   const handlePinPress = (pin) => {
     if (!isVerified) showVerificationNotice();
-    else if (pin.listingId) setSelectedPinId(pin.id);
+    else if (pin.listingId) handleListingPress(pin);
     else handleClusterPress(pin);
   };
 
-  const pins = [...ownFacilities.pins, ...market.pins];
+  const pins = viewport
+    ? [...positionPins(ownFacilities.pins, market.pins, viewport.zoom), ...market.pins]
+    : [];
   const selectedPin = pins.find((pin) => pin.id === selectedPinId);
 
   return (

@@ -16,15 +16,20 @@ export default function PinMap({ area, pins, selectedPin, onPinPress, ...mapProp
   const circles = [{ ...RADIUS_CIRCLE, ...area }];
   if (selectedPin) circles.push(getApproximateAreaCircle(selectedPin.lat, selectedPin.lng));
 
-  const markers = pins.map((pin) => ({
-    id: pin.id,
-    latitude: pin.lat,
-    longitude: pin.lng,
-    content: <MapPin pin={pin} isSelected={pin === selectedPin} />,
-    accessibilityLabel: formatPinLabel(pin),
-    isSelected: pin === selectedPin,
-    onPress: () => onPinPress(pin),
-  }));
+  const markers = pins.map((pin) => {
+    const isSelected = pin === selectedPin;
+    // A selected pin points at the center of its circle.
+    const { lat, lng } = (!isSelected && pin.markerPosition) || pin;
+    return {
+      id: pin.id,
+      latitude: lat,
+      longitude: lng,
+      content: <MapPin pin={pin} isSelected={isSelected} />,
+      accessibilityLabel: formatPinLabel(pin),
+      isSelected,
+      onPress: () => onPinPress(pin),
+    };
+  });
 
   return <MapView area={area} markers={markers} circles={circles} {...mapProps} />;
 }

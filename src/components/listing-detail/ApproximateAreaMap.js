@@ -25,7 +25,7 @@ export default function ApproximateAreaMap({ listing, children }) {
       <MapView
         area={circle}
         circles={[circle]}
-        insets={{ top: topInset + SPACING.md, bottom: SPACING.md }}
+        insets={{ top: topInset + SPACING.sm, bottom: SPACING.xxl }}
         isInteractive={false}
         accessibilityLabel={`Map of the approximate area in ${listing.areaName}`}
         style={StyleSheet.absoluteFill}

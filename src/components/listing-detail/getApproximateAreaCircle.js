@@ -1,6 +1,6 @@
 import { COLORS, MAP_COLORS } from '../../theme';
 
-export const BLUR_RADIUS_MILES = 5;
+const BLUR_RADIUS_MILES = 5;
 
 /**
  * The circle around a public point that contains the real location.
@@ -13,7 +13,7 @@ export function getApproximateAreaCircle(latitude, longitude) {
     latitude,
     longitude,
     radiusMiles: BLUR_RADIUS_MILES,
-    strokeColor: COLORS.accent,
+    strokeColor: COLORS.primary,
     fillColor: MAP_COLORS.areaFill,
     isDashed: true,
   };
