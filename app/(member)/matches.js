@@ -5,23 +5,28 @@ import MatchList from '../../src/components/matches/MatchList';
 import NextStepsCard from '../../src/components/matches/NextStepsCard';
 import Screen from '../../src/components/Screen';
 import SearchSheet from '../../src/components/search/SearchSheet';
+import { useExploreSearch } from '../../src/hooks/useExploreSearch';
 import { useMatches } from '../../src/hooks/useMatches';
 import { useProfile } from '../../src/hooks/useProfile';
 import { useSavedSearchToggle } from '../../src/hooks/useSavedSearches';
 import { useZipCode } from '../../src/hooks/useZipCode';
-import { parseSearchParams, toSearchParams } from '../../src/utils/searchCriteria';
+import { setSearch } from '../../src/store/searchStore';
+import { isSameSearch, parseSearchParams, toSearchParams } from '../../src/utils/searchCriteria';
 
 function MatchResults({ criteria, wantedPostId }) {
   const router = useRouter();
   const query = useMatches(criteria);
   const { data: center } = useZipCode(criteria.zip);
   const savedSearch = useSavedSearchToggle(criteria);
+  const exploreSearch = useExploreSearch();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const handleEditSearch = () => setIsSheetVisible(true);
 
-  const handleChange = (changes) => {
+  const handleChange = (changes, newCenter) => {
     setIsSheetVisible(false);
+    // Going back to Explore must not undo a change to the search that was started there.
+    if (isSameSearch(criteria, exploreSearch.criteria)) setSearch(changes, newCenter);
     router.setParams(toSearchParams(changes));
   };
 

@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { getFacility } from '../api/facilities';
+import { isCompleteListing } from '../utils/listings';
 import { toSearchParams } from '../utils/searchCriteria';
 
 const DETAIL_ROUTE_PARAMS = ['zip', 'startDate', 'endDate', 'headCount', 'wantedPostId'];
@@ -23,8 +24,8 @@ export function useOpenFacility(search) {
   const queryClient = useQueryClient();
 
   return (facility) => {
-    // The row's record opens the screen at once, also offline. An own row lacks the private fields.
-    if (!facility.isOwn) {
+    // The row's record opens the screen at once, also offline.
+    if (isCompleteListing(facility)) {
       const { queryKey } = getFacilityQuery(facility.id, search);
       queryClient.setQueryData(queryKey, (cachedFacility) => ({ ...cachedFacility, ...facility }));
     }

@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
+import { requestConfirmation } from '../store/confirmationStore';
+import { LISTING_TYPES } from '../utils/listings';
 import { useActionGate } from './useActionGate';
 import { useListingAction } from './useListingAction';
 import { useDeleteListing } from './useListingMutations';
-import { requestConfirmation } from '../store/confirmationStore';
-import { LISTING_TYPES } from '../utils/listings';
 
 const CONSEQUENCES = [
   'Any deal on it is cancelled.',

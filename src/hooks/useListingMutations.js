@@ -31,6 +31,8 @@ export const OWN_LISTINGS_QUERY_KEYS = {
 // Also runs after a failure, because a request whose response was lost may have been committed.
 function invalidateListingQueries() {
   invalidateResources('facilities', 'wanted-posts', 'matches', 'map-pins', 'conversations');
+  // An alert shows a listing of each side, and is withdrawn with either.
+  invalidateResources('alerts', 'unread-counts');
 }
 
 // Shows a confirmed change at once. Refetching every loaded page can take seconds on a weak signal.

@@ -2,11 +2,10 @@ import { listOwnFacilities } from '../api/facilities';
 import { OWN_LISTINGS_QUERY_KEYS, useUpdateListing } from './useListingMutations';
 import { usePagedQuery } from './usePagedQuery';
 
-export function useOwnFacilities({ enabled = true } = {}) {
+export function useOwnFacilities() {
   return usePagedQuery({
     queryKey: OWN_LISTINGS_QUERY_KEYS.facility,
     fetchPage: listOwnFacilities,
-    enabled,
   });
 }
 

@@ -1,9 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
+import pick from 'lodash/pick';
 import { getListingSummary } from '../api/listings';
 import { listOwnWantedPosts } from '../api/wantedPosts';
 import { OWN_LISTINGS_QUERY_KEYS } from './useListingMutations';
 import { useOwnFacilities } from './useOwnFacilities';
 import { usePagedQuery } from './usePagedQuery';
+
+const PAGING_FIELD_NAMES = [
+  'hasNextPage',
+  'fetchNextPage',
+  'isFetching',
+  'isFetchingNextPage',
+  'isFetchNextPageError',
+];
 
 export function useListingSummary() {
   return useQuery({ queryKey: ['facilities', 'listing-summary'], queryFn: getListingSummary });
@@ -24,17 +33,15 @@ export function useOwnListings(listingTypes) {
   const queries = listingTypes.map((listingType) => queriesByType[listingType]);
   const unfinishedIndex = queries.findIndex((query) => query.hasNextPage);
   const currentIndex = unfinishedIndex === -1 ? queries.length - 1 : unfinishedIndex;
-  const { hasNextPage, fetchNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } =
-    queries[currentIndex];
 
   const getRows = (listingType) =>
     queriesByType[listingType].data.map((listing) => ({ id: listing.id, listingType, listing }));
   const isLoaded = queries.every((query) => query.data !== undefined);
 
   return {
+    ...pick(queries[currentIndex], PAGING_FIELD_NAMES),
     data: isLoaded ? listingTypes.slice(0, currentIndex + 1).flatMap(getRows) : undefined,
     error: queries.find((query) => query.error)?.error,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
-    ...{ hasNextPage, fetchNextPage, isFetching, isFetchingNextPage, isFetchNextPageError },
   };
 }

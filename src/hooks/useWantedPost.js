@@ -1,6 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { getWantedPost } from '../api/wantedPosts';
+import { isCompleteListing } from '../utils/listings';
+import { toSearchParams } from '../utils/searchCriteria';
 
 function getWantedPostQuery(id, zip) {
   return {
@@ -14,16 +16,19 @@ export function useWantedPost(id, zip) {
   return useQuery(getWantedPostQuery(id, zip));
 }
 
-/** Returns `openWantedPost(wantedPost)`. The row's record opens the screen at once, also offline. */
-export function useOpenWantedPost(zip) {
+/**
+ * Returns `openWantedPost(wantedPost)`. The row's record opens the screen at once, also offline.
+ * The row's distance goes along, because a list may measure it from a search center or from a barn.
+ */
+export function useOpenWantedPost() {
   const router = useRouter();
   const queryClient = useQueryClient();
 
   return (wantedPost) => {
-    // A search returns an own post without the author's fields, which its detail screen needs.
-    const isComplete = !wantedPost.isOwn || wantedPost.zip !== undefined;
-    const { queryKey } = getWantedPostQuery(wantedPost.id, zip);
-    if (isComplete) queryClient.setQueryData(queryKey, wantedPost);
-    router.push({ pathname: `/wanted-posts/${wantedPost.id}`, params: { zip } });
+    const { id, distanceMiles } = wantedPost;
+    if (isCompleteListing(wantedPost)) {
+      queryClient.setQueryData(getWantedPostQuery(id).queryKey, wantedPost);
+    }
+    router.push({ pathname: `/wanted-posts/${id}`, params: toSearchParams({ distanceMiles }) });
   };
 }

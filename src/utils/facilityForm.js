@@ -1,4 +1,5 @@
 import contract from '../api/contract.json';
+import { getToday } from './dates';
 import { MESSAGES_BY_REASON } from './errorMessages';
 import {
   createIntegerRule,
@@ -8,6 +9,7 @@ import {
   createZipRule,
 } from './fieldRules';
 import { formatMoneyInput, formatNumber } from './formatters';
+import { getUpcomingDate } from './listings';
 
 const LIMITS = contract.FacilityChanges;
 
@@ -29,21 +31,32 @@ export function validateFacility({ availableFrom, availableUntil }) {
   return undefined;
 }
 
-/** The editor's values for `facility`, or for a new one when it is undefined. */
+/** The editor's values for a saved facility, or for the known fields of a new one. */
 export function getFacilityFormValues(facility) {
   return {
-    label: facility?.label ?? '',
-    zip: facility?.zip ?? '',
-    capacityHead: facility ? formatNumber(facility.capacityHead) : '',
-    availableFrom: facility?.availableFrom ?? null,
-    barnType: facility?.barnType ?? null,
-    availableUntil: facility?.availableUntil ?? null,
-    askingRateCents: formatMoneyInput(facility?.askingRateCents),
-    rateIncludes: facility?.rateIncludes ?? [],
-    ventilation: facility?.ventilation ?? null,
-    feeding: facility?.feeding ?? null,
-    biosecurity: facility?.biosecurity ?? [],
-    streetPrivate: facility?.streetPrivate ?? '',
-    notes: facility?.notes ?? '',
+    label: facility.label ?? '',
+    zip: facility.zip,
+    capacityHead: facility.capacityHead ? formatNumber(facility.capacityHead) : '',
+    availableFrom: facility.availableFrom ?? null,
+    barnType: facility.barnType ?? null,
+    availableUntil: facility.availableUntil ?? null,
+    askingRateCents: formatMoneyInput(facility.askingRateCents),
+    rateIncludes: facility.rateIncludes ?? [],
+    ventilation: facility.ventilation ?? null,
+    feeding: facility.feeding ?? null,
+    biosecurity: facility.biosecurity ?? [],
+    streetPrivate: facility.streetPrivate ?? '',
+    notes: facility.notes ?? '',
+  };
+}
+
+/** The fields of a new facility like `facility`. A date that has passed cannot be saved again. */
+export function getCopyPrefill(facility) {
+  const today = getToday();
+  return {
+    ...facility,
+    label: null,
+    availableFrom: facility.availableFrom < today ? today : facility.availableFrom,
+    availableUntil: getUpcomingDate(facility.availableUntil),
   };
 }

@@ -3,12 +3,13 @@ import { getToday } from './dates';
 import {
   formatDate,
   formatDateRange,
+  formatDistance,
   formatMoney,
   formatNumber,
-  formatWholeDollars,
   joinDetails,
 } from './formatters';
 import { LABELS } from './labels';
+import { preventWrapping } from './preventWrapping';
 
 /** "Open now", "Open Mar 1" or "Ended Jan 3". */
 export function formatOpening({ availableFrom, availableUntil }) {
@@ -28,15 +29,21 @@ export function formatShortArea(areaName) {
   return areaName.replace(/ County, \w+$/, ' Co.');
 }
 
+/** "Finisher · about 15 mi", or `description` alone for a listing without a distance. */
+export function appendDistance(description, distanceMiles) {
+  if (distanceMiles == null) return description;
+  return joinDetails(description, preventWrapping(formatDistance(distanceMiles)));
+}
+
 /** "exact fit", "80 spare" or "200 short", from capacity minus head count. */
 export function formatHeadDifference(headDifference) {
   if (headDifference === 0) return 'exact fit';
   return `${formatNumber(Math.abs(headDifference))} ${headDifference > 0 ? 'spare' : 'short'}`;
 }
 
-/** "$41 / space / yr", with no-break spaces so that it wraps as one piece. */
+/** "$41 / space / yr" */
 export function formatRate(rateCents) {
-  return `${formatMoney(rateCents)} / space / yr`.replaceAll(' ', '\u00A0');
+  return preventWrapping(`${formatMoney(rateCents)} / space / yr`);
 }
 
 /** "Chores, utilities and manure handling", or "" when the rate includes nothing. */
@@ -44,12 +51,4 @@ export function formatRateInclusions(rateIncludes) {
   const labels = rateIncludes.map((inclusion) => LABELS.RateInclusion[inclusion]);
   const lastLabel = labels.pop() ?? '';
   return capitalize(labels.length > 0 ? `${labels.join(', ')} and ${lastLabel}` : lastLabel);
-}
-
-/** "IA median $40 · Chores included", or "" with neither. */
-export function formatRateTerms({ stateMedianRateCents, state, rateIncludes }) {
-  return joinDetails(
-    stateMedianRateCents && `${state} median ${formatWholeDollars(stateMedianRateCents)}`,
-    rateIncludes.length > 0 && `${formatRateInclusions(rateIncludes)} included`,
-  );
 }

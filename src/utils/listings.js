@@ -29,7 +29,7 @@ export const LISTING_TYPES = {
     path: '/wanted-posts',
     noun: 'Wanted post',
     role: 'producer',
-    icon: 'pig-variant-outline',
+    icon: 'pig',
     createLabel: 'Post Wanted',
     createDescription: 'Tell barn owners what space your pigs need.',
     audience: 'barn owners',
@@ -44,6 +44,8 @@ export const LISTING_TYPES = {
     },
   },
 };
+
+export const OWN_BADGE = { label: 'Yours', tone: 'blue' };
 
 export function getStatusLabel(listingType, status) {
   return LABELS[LISTING_TYPES[listingType].statusEnumName][status];
@@ -62,9 +64,19 @@ export function isOnMarket(listingType, { status, hidden, isRemoved }) {
   return status === LISTING_TYPES[listingType].marketStatus && !hidden && !isRemoved;
 }
 
+/** False for an own listing as a search returns it, which lacks the fields that only its author gets. */
+export function isCompleteListing({ isOwn, zip }) {
+  return !isOwn || zip !== undefined;
+}
+
 /** The server treats a sent `availableFrom` as the next open date, so an edit sends no unchanged field. */
 export function getChangedFields(listing, fields) {
   return pickBy(fields, (value, name) => !isEqual(value, listing[name]));
+}
+
+/** A new listing cannot have a date in the past, so such a `date` becomes null. */
+export function getUpcomingDate(date) {
+  return date !== null && date >= getToday() ? date : null;
 }
 
 function formatOpenDates({ availableFrom, availableUntil }) {

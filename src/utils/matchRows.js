@@ -1,48 +1,67 @@
 import { formatNumber } from './formatters';
 
-/** Enough exact matches to choose from, with the sections below them still within reach. */
-const COLLAPSED_EXACT_MATCH_COUNT = 5;
+/** Enough matches to choose from, with the sections below them still within reach. */
+const COLLAPSED_MATCH_COUNT = 3;
 
-function createSection(title, count, rows) {
-  if (count === 0) return [];
-  return [{ type: 'title', id: title, title: `${title} (${formatNumber(count)})` }, ...rows];
+function getSections({ exactMatches, exactMatchCount, combinedMatches, nearMatches }) {
+  return [
+    {
+      type: 'exact',
+      title: 'One barn fits',
+      totalCount: exactMatchCount,
+      rows: exactMatches.map((facility) => ({ id: facility.id, facility })),
+    },
+    {
+      type: 'combined',
+      title: 'Combine barns',
+      totalCount: combinedMatches.length,
+      rows: combinedMatches.map((match) => ({
+        id: match.facilities.map((facility) => facility.id).join(),
+        match,
+      })),
+    },
+    {
+      type: 'near',
+      title: 'Close, but not quite',
+      totalCount: nearMatches.length,
+      rows: nearMatches.map((match) => ({ id: `near ${match.facility.id}`, match })),
+    },
+  ];
 }
 
-function createExactRows(matches, { isExpanded, hasNextPage }) {
-  const { exactMatches, exactMatchCount, combinedMatches, nearMatches } = matches;
-  const isCollapsed =
-    !isExpanded &&
-    exactMatches.length > COLLAPSED_EXACT_MATCH_COUNT &&
-    combinedMatches.length + nearMatches.length > 0;
-  const shownMatches = isCollapsed
-    ? exactMatches.slice(0, COLLAPSED_EXACT_MATCH_COUNT)
-    : exactMatches;
-  const rows = shownMatches.map((facility) => ({ type: 'exact', id: facility.id, facility }));
-
-  if (!isCollapsed && !hasNextPage) return rows;
-  const remainingCount = Math.max(exactMatchCount - shownMatches.length, 1);
-  return [...rows, { type: 'more', id: 'more', remainingCount, isCollapsed }];
-}
-
-/** The rows of Match Results, in order. Each has an `id` and a `type`. */
-export function createMatchRows(matches, paging) {
-  const { exactMatchCount, combinedMatches, nearMatches, suggestions } = matches;
-  const isEmpty = exactMatchCount === 0 && combinedMatches.length === 0;
-  const combinedRows = combinedMatches.map((match) => ({
-    type: 'combined',
-    id: match.facilities.map((facility) => facility.id).join(),
-    match,
-  }));
-  const nearRows = nearMatches.map((match) => ({
-    type: 'near',
-    id: `near ${match.facility.id}`,
-    match,
-  }));
+function createSectionRows({ type, title, totalCount, rows }, { isExpanded, hasNextPage }) {
+  // A button that hides a single row would take the space of that row.
+  const isCollapsed = !isExpanded && rows.length > COLLAPSED_MATCH_COUNT + 1;
+  const shownRows = isCollapsed ? rows.slice(0, COLLAPSED_MATCH_COUNT) : rows;
+  const moreRow = {
+    type: 'more',
+    id: `more ${type}`,
+    sectionType: type,
+    isCollapsed,
+    remainingCount: Math.max(totalCount - shownRows.length, 1),
+  };
 
   return [
-    ...(isEmpty ? [{ type: 'empty', id: 'empty', suggestions }] : []),
-    ...createSection('One barn fits', exactMatchCount, createExactRows(matches, paging)),
-    ...createSection('Combine barns', combinedRows.length, combinedRows),
-    ...createSection('Close, but not quite', nearRows.length, nearRows),
+    { type: 'title', id: title, title: `${title} (${formatNumber(totalCount)})` },
+    ...shownRows.map((row) => ({ ...row, type })),
+    ...(isCollapsed || hasNextPage ? [moreRow] : []),
   ];
+}
+
+/**
+ * The rows of Match Results, in order. Each has an `id` and a `type`. Where there are several
+ * sections, those whose type is not in `expandedTypes` show only their first matches.
+ */
+export function createMatchRows(matches, { expandedTypes, hasNextPage }) {
+  const sections = getSections(matches).filter(({ totalCount }) => totalCount > 0);
+  const rows = sections.flatMap((section) =>
+    createSectionRows(section, {
+      isExpanded: sections.length === 1 || expandedTypes.includes(section.type),
+      hasNextPage: section.type === 'exact' && hasNextPage,
+    }),
+  );
+
+  const hasMatch = sections.some(({ type }) => type !== 'near');
+  if (hasMatch) return rows;
+  return [{ type: 'empty', id: 'empty', suggestions: matches.suggestions }, ...rows];
 }

@@ -8,6 +8,7 @@ import {
   joinDetails,
 } from './formatters';
 import { LABELS } from './labels';
+import { preventWrapping } from './preventWrapping';
 
 /** "2,400 head ±10%" */
 export function formatSearchTitle({ headCount, tolerancePercent }) {
@@ -30,8 +31,8 @@ export function formatSearchSummary(criteria, center) {
   const filterCount = criteria.barnTypes.length + criteria.biosecurity.length;
   return joinDetails(
     formatSearchArea(criteria, center),
-    formatSearchDates(criteria),
-    filterCount > 0 && formatCount(filterCount, 'filter'),
+    preventWrapping(formatSearchDates(criteria)),
+    filterCount > 0 && preventWrapping(formatCount(filterCount, 'filter')),
   );
 }
 

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import contract from '../api/contract.json';
-import { addCalendarDays, getToday, parseCalendarDate } from './dates';
+import { addCalendarDays, parseCalendarDate } from './dates';
 import { MESSAGES_BY_REASON } from './errorMessages';
 import { createIntegerRule, createRequiredRule, createTextRule, createZipRule } from './fieldRules';
 import { formatNumber } from './formatters';
+import { getUpcomingDate } from './listings';
 import { getRemainingHeadCount } from './wantedPosts';
 
 const DAYS_PER_WEEK = 7;
@@ -88,11 +89,6 @@ function getDurationWeeks(startDate, endDate) {
   const dayCount =
     differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate)) + 1;
   return Math.ceil(dayCount / DAYS_PER_WEEK);
-}
-
-// A new post cannot start in the past, so such a date is left for the member to choose.
-function getUpcomingDate(date) {
-  return date >= getToday() ? date : null;
 }
 
 /** The fields of a new post that a search supplies. Its dates round up to whole weeks. */

@@ -49,6 +49,16 @@ describe('alerts', () => {
     expect(await screen.findByText('Fits your barn Home north')).toBeOnTheScreen();
   });
 
+  it('says how many head a smaller own barn can take', async () => {
+    const ownFacility = buildFacility({ isOwn: true, label: 'Home north', capacityHead: 1000 });
+
+    await renderAlerts([
+      buildAlert({ listingType: 'wanted', wantedPost: buildWantedPost(), ownFacility }),
+    ]);
+
+    expect(await screen.findByText('Home north can take 1,000 of these')).toBeOnTheScreen();
+  });
+
   it('opens a barn with the dates of the Wanted post that it fits', async () => {
     const dates = { startDate: '2099-03-08', endDate: '2099-07-04' };
     const ownWantedPost = buildWantedPost({ isOwn: true, zip: '50010', ...dates });

@@ -93,6 +93,21 @@ describe('the filter sheet', () => {
     expect(await screen.findByRole('button', { name: /^Edit search: 2,400/ })).toBeOnTheScreen();
   });
 
+  it("keeps a change made on the results as Explore's search", async () => {
+    const user = await openFilterSheet();
+    await user.paste(screen.getByLabelText('Head count'), '2400');
+    await pressButton(user, 'Search');
+    await pressButton(user, /^Edit search/);
+    await user.paste(screen.getByLabelText('Head count'), '4800');
+    await pressButton(user, 'Search');
+
+    await pressButton(user, 'Back');
+
+    expect(
+      await screen.findByRole('button', { name: 'See matches for 4,800 head' }),
+    ).toBeOnTheScreen();
+  });
+
   it('names the cause of an unreadable head count and keeps the text', async () => {
     const user = await openFilterSheet();
 

@@ -105,6 +105,17 @@ describe('combined matches', () => {
     expect(screen.getByText('200 short')).toBeOnTheScreen();
   });
 
+  it('shows the collapsed combinations on "Show more"', async () => {
+    const combinedMatches = ['Cedar', 'Elm', 'Fir', 'Maple', 'Oak'].map((pseudonym) =>
+      buildCombinedMatch({ facilities: [buildMatch('Birch'), buildMatch(pseudonym)] }),
+    );
+    const user = await renderMatches({ exactMatches: [buildMatch('Alder')], combinedMatches });
+
+    await pressButton(user, 'Show more (2 left)');
+
+    expect(await screen.findByText('Maple')).toBeOnTheScreen();
+  });
+
   it('says when the barn types differ', async () => {
     await renderMatches({ combinedMatches: [buildCombinedMatch({ hasMixedBarnTypes: true })] });
 

@@ -1,5 +1,5 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { buildError, buildFacility, buildProfile } from '../support/fixtures';
+import { buildError, buildFacility, buildProfile, buildZipCode } from '../support/fixtures';
 import { chooseDate, fillFields, pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
@@ -48,6 +48,7 @@ describe('Facility Editor, creating', () => {
 
   it('shows a message under each empty required field', async () => {
     const { user } = await renderApp('/facilities/new');
+    await user.clear(screen.getByLabelText('ZIP code'));
 
     await pressButton(user, 'List barn');
 
@@ -60,6 +61,12 @@ describe('Facility Editor, creating', () => {
     ]);
   });
 
+  it('starts with the home ZIP code', async () => {
+    await renderApp('/facilities/new');
+
+    expect(screen.getByLabelText('ZIP code')).toHaveDisplayValue('50010');
+  });
+
   it('starts with the optional fields collapsed', async () => {
     await renderApp('/facilities/new');
 
@@ -68,11 +75,14 @@ describe('Facility Editor, creating', () => {
   });
 
   it('shows the town of the typed ZIP code', async () => {
+    mockApi
+      .onGet('/zip-codes/50248')
+      .reply(200, buildZipCode({ zip: '50248', town: 'Story City' }));
     const { user } = await renderApp('/facilities/new');
 
-    await fillFields(user, { 'ZIP code': '50010' });
+    await fillFields(user, { 'ZIP code': '50248' });
 
-    expect(await screen.findByText('Ames, IA')).toBeOnTheScreen();
+    expect(await screen.findByText('Story City, IA')).toBeOnTheScreen();
   });
 
   it('sends the asking rate in cents with what it includes', async () => {
@@ -154,6 +164,35 @@ describe('Facility Editor, creating', () => {
     await renderApp('/facilities/new', { profile: buildProfile({ verification: 'pending' }) });
 
     expect(screen.getByRole('button', { name: 'List barn' })).toBeDisabled();
+  });
+});
+
+describe('Facility Editor, copying', () => {
+  async function listCopy(overrides) {
+    mockOwnListings({ facilities: [buildOwnFacility(overrides)] });
+    mockApi.onPost('/facilities').reply(201, buildOwnFacility({ id: 'facility-2' }));
+    const { user } = await renderApp('/facilities/facility-1');
+    await pressButton(user, 'List a copy');
+    await fillFields(user, { 'Barn name': 'Home south' });
+    await pressButton(user, 'List barn');
+    return getRequests('post', '/facilities')[0].body;
+  }
+
+  it("creates a facility with the original's fields under a new name", async () => {
+    const fields = { capacityHead: 1250, askingRateCents: 4250, biosecurity: ['shower-in'] };
+
+    const body = await listCopy(fields);
+
+    expect(body).toMatchObject({ ...fields, label: 'Home south' });
+  });
+
+  it('replaces dates that have passed', async () => {
+    const body = await listCopy({
+      availableFrom: getDateFromToday(-60),
+      availableUntil: getDateFromToday(-1),
+    });
+
+    expect(body).toMatchObject({ availableFrom: getDateFromToday(0), availableUntil: null });
   });
 });
 

@@ -87,6 +87,17 @@ describe('My listings', () => {
     expect(await screen.findByText('Home north')).toBeOnTheScreen();
   });
 
+  it('opens an own barn offline', async () => {
+    mockOwnListings(ONE_OF_EACH);
+    const { user } = await renderApp('/listings');
+    await screen.findByText('Home north');
+    await act(disconnectServer);
+
+    await user.press(screen.getByText('Home north'));
+
+    expect(await screen.findByText('Yours: Home north')).toBeOnTheScreen();
+  });
+
   it('keeps the rows offline and refuses a change', async () => {
     mockOwnListings(ONE_OF_EACH);
     const { user } = await renderApp('/listings');
@@ -149,6 +160,21 @@ describe('Wanted fits', () => {
 
     expect(await screen.findByText('Prairie Ridge')).toBeOnTheScreen();
     expect(screen.getByText('Partial fit')).toBeOnTheScreen();
+  });
+
+  it("keeps a post's distance from the barn on its detail screen", async () => {
+    mockApi
+      .onGet('/facilities/facility-1/wanted-fits')
+      .reply(200, buildPage([buildWantedPost({ fit: 'exact', distanceMiles: 10 })]));
+    mockApi
+      .onGet('/wanted-posts/wanted-post-1')
+      .reply(200, buildWantedPost({ distanceMiles: 45, notes: 'Single source' }));
+    const { user } = await renderApp('/facilities/facility-1/fits');
+
+    await pressButton(user, /Prairie Ridge/);
+
+    await screen.findByText('Single source');
+    expect(screen.getByText('Story County, IA · about 10 mi')).toBeOnTheScreen();
   });
 
   it('shows an empty state when no post fits', async () => {

@@ -14,7 +14,7 @@ import { useProfile } from '../../../src/hooks/useProfile';
 const LISTING_ORDER_BY_ROLE = { owner: ['facility', 'wanted'], producer: ['wanted', 'facility'] };
 
 export default function ListingsScreen() {
-  const { activeRole = 'producer' } = useProfile();
+  const { activeRole } = useProfile();
   const [filter, setFilter] = useState('all');
   const listingTypes = filter === 'all' ? LISTING_ORDER_BY_ROLE[activeRole] : [filter];
   const query = useOwnListings(listingTypes);
@@ -44,7 +44,12 @@ export default function ListingsScreen() {
         getItemType={(item) => item.listingType}
         header={
           hasOverview && (
-            <ListingsOverview {...{ summary, fitCounts, filter }} onFilterChange={setFilter} />
+            <ListingsOverview
+              summary={summary}
+              fitCounts={fitCounts}
+              filter={filter}
+              onFilterChange={setFilter}
+            />
           )
         }
         emptyState={<ListingsEmptyState listingType={listingTypes[0]} />}

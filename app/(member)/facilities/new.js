@@ -1,5 +1,8 @@
 import FacilityEditor from '../../../src/components/facilities/FacilityEditor';
+import { useProfile } from '../../../src/hooks/useProfile';
 
 export default function NewFacilityScreen() {
-  return <FacilityEditor />;
+  const { profile } = useProfile();
+
+  return <FacilityEditor prefill={{ zip: profile.homeZip }} />;
 }

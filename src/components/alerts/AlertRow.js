@@ -7,21 +7,30 @@ import FacilityCard from '../facilities/FacilityCard';
 import Text from '../Text';
 import WantedPostCard from '../wanted-posts/WantedPostCard';
 
-function formatReason({ savedSearch, ownWantedPost, ownFacility }) {
-  if (ownFacility) return `Fits your barn ${ownFacility.label}`;
-  if (ownWantedPost)
-    return `Fits your Wanted post for ${formatNumber(ownWantedPost.headCount)} head`;
+function formatReason({ facility, wantedPost, savedSearch, ownWantedPost, ownFacility }) {
+  if (ownFacility) {
+    const { label, capacityHead } = ownFacility;
+    return capacityHead < wantedPost.headCount
+      ? `${label} can take ${formatNumber(capacityHead)} of these`
+      : `Fits your barn ${label}`;
+  }
+  if (ownWantedPost) {
+    const headCount = formatNumber(ownWantedPost.headCount);
+    return facility.capacityHead < ownWantedPost.headCount
+      ? `Holds part of your ${headCount}-head Wanted post`
+      : `Fits your ${headCount}-head Wanted post`;
+  }
   const { headCount, center } = savedSearch;
   return `Fits your search for ${formatNumber(headCount)} head near ${formatTown(center)}`;
 }
 
 export default function AlertRow({ alert, isNew }) {
-  const { facility, wantedPost, savedSearch, ownWantedPost, ownFacility } = alert;
+  const { facility, wantedPost, savedSearch, ownWantedPost } = alert;
 
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        {isNew && <Badge label="New" tone="green" icon="bell-ring-outline" />}
+        {isNew && <Badge label="New" tone="green" />}
         <Text variant="label" style={styles.reason}>
           {formatReason(alert)}
         </Text>
@@ -33,7 +42,7 @@ export default function AlertRow({ alert, isNew }) {
           search={savedSearch ?? { ...ownWantedPost, wantedPostId: ownWantedPost.id }}
         />
       ) : (
-        <WantedPostCard wantedPost={wantedPost} centerZip={ownFacility.zip} />
+        <WantedPostCard wantedPost={wantedPost} />
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import NearbyList from './NearbyList';
 const EMPTY_STATES = {
   facility: { icon: 'barn', title: 'No facilities match — widen radius or tolerance' },
   wanted: {
-    icon: 'pig-variant-outline',
+    icon: 'pig',
     title: 'No Wanted posts nearby',
     message: "Widen the radius. We'll also alert you when a post fits one of your barns.",
   },

@@ -1,10 +1,10 @@
 import FacilityCard from '../facilities/FacilityCard';
 import WantedPostCard from '../wanted-posts/WantedPostCard';
 
-/** Opens the detail screen with distances from the center of `criteria`. */
+/** A barn's detail screen receives the center, dates and head count of `criteria`. */
 export default function ListingCard({ listingType, listing, criteria }) {
   return listingType === 'wanted' ? (
-    <WantedPostCard wantedPost={listing} centerZip={criteria.zip} />
+    <WantedPostCard wantedPost={listing} />
   ) : (
     <FacilityCard facility={listing} search={criteria} />
   );

@@ -1,21 +1,28 @@
 import { useOpenFacility } from '../../hooks/useFacility';
-import { formatOpening, formatRate, formatShortArea } from '../../utils/facilityFormatters';
-import { formatDistance, formatNumber, joinDetails } from '../../utils/formatters';
+import {
+  appendDistance,
+  formatOpening,
+  formatRate,
+  formatShortArea,
+} from '../../utils/facilityFormatters';
+import { formatNumber } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
-import { getListingBadge } from '../../utils/listings';
+import { getListingBadge, OWN_BADGE } from '../../utils/listings';
 import ListRow from '../ListRow';
-import { OWN_BADGE } from './facilityBadges';
+
+function getFeatureBadge({ askingRateCents, biosecurity }) {
+  if (askingRateCents) return { label: formatRate(askingRateCents) };
+  return biosecurity.length > 0 && { label: LABELS.BiosecurityTag[biosecurity[0]] };
+}
 
 function getBadges(facility, statusBadge) {
-  const { askingRateCents, biosecurity } = facility;
   const isOpen = statusBadge.tone === 'green';
 
   return [
     isOpen ? { label: formatOpening(facility), tone: 'green' } : statusBadge,
     { label: LABELS.BarnType[facility.barnType] },
-    askingRateCents
-      ? { label: formatRate(askingRateCents) }
-      : biosecurity.length > 0 && { label: LABELS.BiosecurityTag[biosecurity[0]] },
+    // An own barn's row gives this space to its "Yours" badge.
+    !facility.isOwn && getFeatureBadge(facility),
   ];
 }
 
@@ -27,17 +34,15 @@ function getBadges(facility, statusBadge) {
 export default function FacilityCard({ facility, search, onPress, badges, ...rowProps }) {
   const openFacility = useOpenFacility(search);
   const { owner, areaName, distanceMiles } = facility;
+  const name = facility.label ?? owner.pseudonym;
   const statusBadge = getListingBadge('facility', facility);
 
   return (
     <ListRow
       tone={statusBadge.tone}
-      avatarName={owner.pseudonym}
-      title={facility.label ?? owner.pseudonym}
-      subtitle={joinDetails(
-        formatShortArea(areaName),
-        distanceMiles !== undefined && formatDistance(distanceMiles),
-      )}
+      avatarName={name}
+      title={name}
+      subtitle={appendDistance(formatShortArea(areaName), distanceMiles)}
       figure={formatNumber(facility.capacityHead)}
       figureCaption="head"
       badges={[facility.isOwn && OWN_BADGE, ...(badges ?? getBadges(facility, statusBadge))]}

@@ -1,13 +1,12 @@
 import { formatHeadDifference } from '../../utils/facilityFormatters';
-import { formatDaysAgo, formatMoney, formatNumber, joinDetails } from '../../utils/formatters';
+import { formatMoney, formatNumber } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
 import { getListingBadge } from '../../utils/listings';
 import Banner from '../Banner';
-import Card from '../Card';
 import AuthorHeader from '../listing-detail/AuthorHeader';
+import ListingNotes from '../listing-detail/ListingNotes';
 import ListingNotice from '../listings/ListingNotice';
 import StatTileRow from '../StatTileRow';
-import Text from '../Text';
 import AvailabilityCard from './AvailabilityCard';
 import FeaturesCard from './FeaturesCard';
 import RateCard from './RateCard';
@@ -16,7 +15,7 @@ function getTiles({ capacityHead, barnType, askingRateCents }, { headCount }) {
   return [
     {
       value: formatNumber(capacityHead),
-      label: joinDetails('head', headCount && formatHeadDifference(capacityHead - headCount)),
+      label: headCount ? formatHeadDifference(capacityHead - headCount) : 'head',
       tone: 'green',
     },
     { value: LABELS.BarnType[barnType], label: 'barn type' },
@@ -52,14 +51,7 @@ export default function FacilityDetails({ facility, search }) {
       <AvailabilityCard facility={facility} search={search} />
       <FeaturesCard facility={facility} />
       <RateCard facility={facility} />
-      {facility.notes ? (
-        <Card title="Notes from the owner">
-          <Text>{facility.notes}</Text>
-        </Card>
-      ) : null}
-      <Text variant="caption" align="center">
-        Last confirmed {formatDaysAgo(facility.confirmedAt)}
-      </Text>
+      <ListingNotes listing={facility} title="Notes from the owner" />
     </>
   );
 }

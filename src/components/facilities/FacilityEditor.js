@@ -14,8 +14,8 @@ import ZipField from '../forms/ZipField';
 import FacilityOptionalFields from './FacilityOptionalFields';
 import FacilityPreview from './FacilityPreview';
 
-/** Edits `facility`, or lists a new barn when it is undefined. */
-export default function FacilityEditor({ facility }) {
+/** Edits `facility`, or lists a new barn that starts from the fields in `prefill`. */
+export default function FacilityEditor({ facility, prefill }) {
   const router = useRouter();
 
   const handleCreated = ({ label }) => {
@@ -26,7 +26,7 @@ export default function FacilityEditor({ facility }) {
   const form = useListingForm({
     listingType: 'facility',
     listing: facility,
-    defaultValues: getFacilityFormValues(facility),
+    defaultValues: getFacilityFormValues(facility ?? prefill),
     rules: FACILITY_RULES,
     validate: validateFacility,
     onCreated: handleCreated,

@@ -8,8 +8,14 @@ import TextField from '../forms/TextField';
 import OptionalSection from '../listings/OptionalSection';
 
 const FIELD_NAMES = [
-  ...['availableUntil', 'askingRateCents', 'rateIncludes', 'ventilation'],
-  ...['feeding', 'biosecurity', 'streetPrivate', 'notes'],
+  'availableUntil',
+  'askingRateCents',
+  'rateIncludes',
+  'ventilation',
+  'feeding',
+  'biosecurity',
+  'streetPrivate',
+  'notes',
 ];
 
 export default function FacilityOptionalFields({ form }) {

@@ -1,7 +1,7 @@
 import { LABELS } from '../../utils/labels';
-import BadgeRow from '../BadgeRow';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
+import BiosecurityRow from '../listing-detail/BiosecurityRow';
 
 const NOT_STATED = 'Not stated';
 
@@ -16,14 +16,7 @@ export default function FeaturesCard({ facility }) {
         value={LABELS.Ventilation[ventilation] ?? NOT_STATED}
       />
       <DetailRow icon="grain" label="Feeding" value={LABELS.Feeding[feeding] ?? NOT_STATED} />
-      <DetailRow
-        icon="shield-check-outline"
-        label="Biosecurity"
-        value={biosecurity.length === 0 ? NOT_STATED : null}
-      />
-      <BadgeRow
-        badges={biosecurity.map((tag) => ({ label: LABELS.BiosecurityTag[tag], tone: 'green' }))}
-      />
+      <BiosecurityRow tags={biosecurity} value={biosecurity.length === 0 ? NOT_STATED : null} />
     </Card>
   );
 }

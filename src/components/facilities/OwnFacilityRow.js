@@ -1,33 +1,26 @@
 import { useRouter } from 'expo-router';
-import { formatCount, formatNumber } from '../../utils/formatters';
-import { formatOwnFacilitySummary, getListingBadge } from '../../utils/listings';
+import { formatCount } from '../../utils/formatters';
+import { getListingBadge } from '../../utils/listings';
 import ListingControls from '../listings/ListingControls';
 import ListingNotice from '../listings/ListingNotice';
 import RowLink from '../listings/RowLink';
-import ListRow from '../ListRow';
+import OwnFacilitySummaryRow from './OwnFacilitySummaryRow';
 
 /** `fitCount` is the number of Wanted posts that the barn fits. */
 export default function OwnFacilityRow({ facility, fitCount }) {
   const router = useRouter();
 
   return (
-    <ListRow
-      tone={getListingBadge('facility', facility).tone}
-      title={facility.label}
-      subtitle={formatOwnFacilitySummary(facility)}
-      figure={formatNumber(facility.capacityHead)}
-      figureCaption="head"
-      onPress={() => router.push(`/facilities/${facility.id}`)}
-    >
+    <OwnFacilitySummaryRow facility={facility} tone={getListingBadge('facility', facility).tone}>
       <ListingControls listingType="facility" listing={facility} name={facility.label} />
       <ListingNotice listingType="facility" listing={facility} />
       {fitCount > 0 && (
         <RowLink
-          icon="pig-variant-outline"
+          icon="pig"
           label={`Fits ${formatCount(fitCount, 'Wanted post')}`}
           onPress={() => router.push(`/facilities/${facility.id}/fits`)}
         />
       )}
-    </ListRow>
+    </OwnFacilitySummaryRow>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../theme';
-import { formatDistance, formatMemberRecord, joinDetails } from '../../utils/formatters';
+import { appendDistance } from '../../utils/facilityFormatters';
+import { formatMemberRecord } from '../../utils/formatters';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import Icon from '../Icon';
@@ -21,9 +22,7 @@ export default function AuthorHeader({ member, areaName, distanceMiles, badge })
             </Text>
             {badge && <Badge {...badge} />}
           </View>
-          <Text variant="caption">
-            {joinDetails(areaName, distanceMiles != null && formatDistance(distanceMiles))}
-          </Text>
+          <Text variant="caption">{appendDistance(areaName, distanceMiles)}</Text>
         </View>
       </View>
       {memberRecord ? (

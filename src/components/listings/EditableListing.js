@@ -5,7 +5,6 @@ import BackHeader from '../BackHeader';
 import EmptyState from '../EmptyState';
 import QueryState from '../QueryState';
 import Screen from '../Screen';
-import ScrollBody from '../ScrollBody';
 
 /** Renders `children(listing)` once the listing has loaded and the member may edit it. */
 export default function EditableListing({ listingType, id, title, children }) {
@@ -15,22 +14,20 @@ export default function EditableListing({ listingType, id, title, children }) {
 
   return (
     <Screen header={<BackHeader title={title} />}>
-      <ScrollBody>
-        <QueryState query={query}>
-          {({ isRemoved }) => (
-            <EmptyState
-              icon="lock-outline"
-              tone="slate"
-              title={`You can't change this ${noun}`}
-              message={
-                isRemoved
-                  ? getErrorMessage({ code: 'listing_removed' })
-                  : 'It belongs to another member.'
-              }
-            />
-          )}
-        </QueryState>
-      </ScrollBody>
+      <QueryState query={query}>
+        {({ isRemoved }) => (
+          <EmptyState
+            icon="lock-outline"
+            tone="slate"
+            title={`You can't change this ${noun}`}
+            message={
+              isRemoved
+                ? getErrorMessage({ code: 'listing_removed' })
+                : 'It belongs to another member.'
+            }
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -34,6 +34,8 @@ export default function ListingNotice({ listingType, listing }) {
       </ListingPrompt>
     );
   }
-  if (listing.needsConfirmation) return <StillOpenPrompt {...{ listingType, listing }} />;
+  if (listing.needsConfirmation) {
+    return <StillOpenPrompt listingType={listingType} listing={listing} />;
+  }
   return null;
 }

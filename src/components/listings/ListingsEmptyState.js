@@ -27,7 +27,7 @@ export default function ListingsEmptyState({ listingType }) {
       message={createDescription}
       action={{
         variant: 'tinted',
-        ...(profile?.roles.includes(role) ? createAction : addRoleAction),
+        ...(profile.roles.includes(role) ? createAction : addRoleAction),
       }}
     />
   );

@@ -14,7 +14,7 @@ export default function NewListingButton() {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const actions = Object.values(LISTING_TYPES)
-    .filter(({ role }) => profile?.roles.includes(role))
+    .filter(({ role }) => profile.roles.includes(role))
     .map(({ path, icon, createLabel, createDescription }) => ({
       icon,
       label: createLabel,

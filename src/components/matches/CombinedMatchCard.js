@@ -2,15 +2,16 @@ import { useRouter } from 'expo-router';
 import uniqBy from 'lodash/uniqBy';
 import { useActionGate } from '../../hooks/useActionGate';
 import { useOpenFacility } from '../../hooks/useFacility';
-import { COLORS, SERIES_COLORS } from '../../theme';
-import { formatAvailability, formatHeadDifference } from '../../utils/facilityFormatters';
-import { formatDistance, formatNumber } from '../../utils/formatters';
+import { SERIES_COLORS } from '../../theme';
+import { getToday } from '../../utils/dates';
+import { formatDate, formatDateRange, formatDistance, formatNumber } from '../../utils/formatters';
 import { toSearchParams } from '../../utils/searchCriteria';
 import Button from '../Button';
 import ListRow from '../ListRow';
 import CapacityBar from './CapacityBar';
 import CombinedSiteRow from './CombinedSiteRow';
 import CostLine from './CostLine';
+import { getHeadDifferenceCaption } from './getHeadDifferenceCaption';
 
 function formatContactLabel(facilities) {
   const ownerCount = uniqBy(facilities, 'ownerId').length;
@@ -18,9 +19,12 @@ function formatContactLabel(facilities) {
   return ownerCount === 2 ? 'Contact both owners' : `Contact all ${ownerCount} owners`;
 }
 
-function formatSharedWindow(match) {
-  const subject = match.facilities.length === 2 ? 'Both' : 'All';
-  return `${subject} open ${formatAvailability(match).replace('Now', 'now')}`;
+function formatSharedWindow({ facilities, availableFrom, availableUntil }) {
+  const subject = facilities.length === 2 ? 'Both' : 'All';
+  const hasOpened = availableFrom <= getToday();
+  if (!availableUntil)
+    return `${subject} open ${hasOpened ? 'now' : `from ${formatDate(availableFrom)}`}`;
+  return `${subject} open ${formatDateRange(hasOpened ? null : availableFrom, availableUntil)}`;
 }
 
 export default function CombinedMatchCard({ match, search }) {
@@ -45,8 +49,7 @@ export default function CombinedMatchCard({ match, search }) {
       title={`${facilities.length} barns, ${formatDistance(spreadMiles)} apart`}
       subtitle={formatSharedWindow(match)}
       figure={formatNumber(totalCapacityHead)}
-      figureCaption={formatHeadDifference(headDifference)}
-      figureCaptionColor={headDifference < 0 ? COLORS.warningText : undefined}
+      {...getHeadDifferenceCaption(headDifference)}
       badges={[match.hasMixedBarnTypes && { label: 'Mixed barn types', tone: 'amber' }]}
     >
       <CapacityBar facilities={facilities} headDifference={headDifference} />
@@ -58,7 +61,7 @@ export default function CombinedMatchCard({ match, search }) {
           onPress={() => openFacility(facility)}
         />
       ))}
-      {estimatedCostCents ? <CostLine estimatedCostCents={estimatedCostCents} /> : null}
+      <CostLine estimatedCostCents={estimatedCostCents} />
       {otherFacilities.length > 0 && (
         <Button
           compact

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
-import { formatRate } from '../../utils/facilityFormatters';
-import { formatDistance, formatNumber, joinDetails } from '../../utils/formatters';
+import { appendDistance, formatRate } from '../../utils/facilityFormatters';
+import { formatNumber, joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
+import { OWN_BADGE } from '../../utils/listings';
 import Badge from '../Badge';
-import { OWN_BADGE } from '../facilities/facilityBadges';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -27,8 +27,7 @@ export default function CombinedSiteRow({ facility, color, onPress }) {
       </View>
       <Text variant="caption" style={styles.details}>
         {joinDetails(
-          LABELS.BarnType[barnType],
-          formatDistance(distanceMiles),
+          appendDistance(LABELS.BarnType[barnType], distanceMiles),
           askingRateCents && formatRate(askingRateCents),
         )}
       </Text>

@@ -1,21 +1,14 @@
-import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../theme';
 import { formatWholeDollars } from '../../utils/formatters';
-import Icon from '../Icon';
 import Text from '../Text';
 
+/** Renders nothing without an estimate, which needs both a rate and the searched dates. */
 export default function CostLine({ estimatedCostCents }) {
+  if (!estimatedCostCents) return null;
+
   return (
-    <View style={styles.line}>
-      <Icon name="cash-multiple" size={18} color={COLORS.textSecondary} />
-      <Text variant="label" style={styles.text}>
-        About {formatWholeDollars(estimatedCostCents)} for your dates
-      </Text>
-    </View>
+    <Text variant="label" color={COLORS.heading}>
+      About {formatWholeDollars(estimatedCostCents)} for your dates
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1 },
-});

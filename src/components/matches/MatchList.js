@@ -1,8 +1,8 @@
+import union from 'lodash/union';
 import { useState } from 'react';
 import { showErrorToast } from '../../store/toastStore';
 import { formatNumber } from '../../utils/formatters';
 import { createMatchRows } from '../../utils/matchRows';
-import { formatNearMatchReason } from '../../utils/searchFormatters';
 import Button from '../Button';
 import PagedList from '../PagedList';
 import SectionTitle from '../SectionTitle';
@@ -15,10 +15,10 @@ const getRowType = (row) => row.type;
 /** `query` is a `useMatches` result, and `search` its criteria with any `wantedPostId`. */
 export default function MatchList({ query, search, footer, onChange, onEditSearch }) {
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = query;
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedTypes, setExpandedTypes] = useState([]);
 
-  const handleShowMore = async ({ isCollapsed }) => {
-    setIsExpanded(true);
+  const handleShowMore = async ({ sectionType, isCollapsed }) => {
+    setExpandedTypes(union(expandedTypes, [sectionType]));
     if (isCollapsed) return;
     const result = await fetchNextPage();
     if (result.isFetchNextPageError) showErrorToast(result.error);
@@ -29,18 +29,14 @@ export default function MatchList({ query, search, footer, onChange, onEditSearc
     exact: ({ facility }) => <SingleMatchCard facility={facility} search={search} />,
     combined: ({ match }) => <CombinedMatchCard match={match} search={search} />,
     near: ({ match }) => (
-      <SingleMatchCard
-        facility={match.facility}
-        nearReason={formatNearMatchReason(match)}
-        search={search}
-      />
+      <SingleMatchCard facility={match.facility} nearMatch={match} search={search} />
     ),
     more: (row) => (
       <Button
         compact
         variant="neutral"
         label={`Show more (${formatNumber(row.remainingCount)} left)`}
-        loading={isFetchingNextPage}
+        loading={isFetchingNextPage && !row.isCollapsed}
         onPress={() => handleShowMore(row)}
       />
     ),
@@ -53,7 +49,7 @@ export default function MatchList({ query, search, footer, onChange, onEditSearc
     <PagedList
       // The paged section is not the last one, so its button loads pages and scrolling does not.
       query={{ data, error, refetch }}
-      items={data && createMatchRows(data, { isExpanded, hasNextPage })}
+      items={data && createMatchRows(data, { expandedTypes, hasNextPage })}
       getItemType={getRowType}
       renderItem={({ item }) => renderersByType[item.type](item)}
       footer={data && footer}

@@ -1,42 +1,30 @@
-import { View } from 'react-native';
-import { COLORS } from '../../theme';
-import {
-  formatAvailability,
-  formatHeadDifference,
-  formatRate,
-  formatRateTerms,
-} from '../../utils/facilityFormatters';
-import { formatDistance, joinDetails } from '../../utils/formatters';
+import { appendDistance, formatAvailability } from '../../utils/facilityFormatters';
 import { LABELS } from '../../utils/labels';
+import { formatNearMatchReason } from '../../utils/searchFormatters';
 import FacilityCard from '../facilities/FacilityCard';
-import Text from '../Text';
-import CostLine from './CostLine';
+import { getHeadDifferenceCaption } from './getHeadDifferenceCaption';
+import RateSummary from './RateSummary';
 
-/** An exact match, or a near match when it has a `nearReason`. */
-export default function SingleMatchCard({ facility, nearReason, search }) {
-  const { barnType, distanceMiles, headDifference, askingRateCents, estimatedCostCents } = facility;
-  const rateTerms = formatRateTerms(facility);
+const CAPACITY_REASONS = ['capacity_over', 'capacity_under'];
+
+/** An exact match, or a near match when `nearMatch` holds the criterion that `facility` misses. */
+export default function SingleMatchCard({ facility, nearMatch, search }) {
+  const { barnType, distanceMiles, headDifference, askingRateCents } = facility;
+  const isDifferenceInReason = CAPACITY_REASONS.includes(nearMatch?.reason);
 
   return (
     <FacilityCard
       facility={facility}
       search={search}
-      tone={nearReason ? 'amber' : 'green'}
-      subtitle={joinDetails(LABELS.BarnType[barnType], formatDistance(distanceMiles))}
-      figureCaption={formatHeadDifference(headDifference)}
-      figureCaptionColor={headDifference < 0 ? COLORS.warningText : undefined}
+      tone={nearMatch ? 'amber' : 'green'}
+      subtitle={appendDistance(LABELS.BarnType[barnType], distanceMiles)}
+      {...(!isDifferenceInReason && getHeadDifferenceCaption(headDifference))}
       badges={[
-        nearReason && { label: nearReason, tone: 'amber' },
-        { label: formatAvailability(facility), tone: nearReason ? 'slate' : 'green' },
-        askingRateCents && { label: formatRate(askingRateCents) },
+        nearMatch && { label: formatNearMatchReason(nearMatch), tone: 'amber' },
+        { label: formatAvailability(facility), tone: nearMatch ? 'slate' : 'green' },
       ]}
     >
-      {(rateTerms || estimatedCostCents) && (
-        <View>
-          {rateTerms ? <Text variant="caption">{rateTerms}</Text> : null}
-          {estimatedCostCents ? <CostLine estimatedCostCents={estimatedCostCents} /> : null}
-        </View>
-      )}
+      {askingRateCents ? <RateSummary facility={facility} /> : null}
     </FacilityCard>
   );
 }

@@ -1,15 +1,13 @@
-import { useRouter } from 'expo-router';
 import { useFacilityFits, useIsVerifiedOwner } from '../../hooks/useFits';
-import { formatNumber } from '../../utils/formatters';
-import { formatOwnFacilitySummary, getListingBadge } from '../../utils/listings';
+import { getListingBadge } from '../../utils/listings';
 import { FIT_BADGES } from '../../utils/wantedPosts';
 import ActionBar from '../ActionBar';
 import BackButton from '../BackButton';
 import Banner from '../Banner';
 import StartConversationButton from '../conversations/StartConversationButton';
+import OwnFacilitySummaryRow from '../facilities/OwnFacilitySummaryRow';
 import ApproximateAreaMap from '../listing-detail/ApproximateAreaMap';
 import AuthorHeader from '../listing-detail/AuthorHeader';
-import ListRow from '../ListRow';
 import ListSkeleton from '../ListSkeleton';
 import FlagButton from '../moderation/FlagButton';
 import PagedList from '../PagedList';
@@ -29,18 +27,18 @@ function getFitBanner({ label, fit }) {
 }
 
 /** Another member's post, with the viewer's own barns that fit it. */
-export default function PublicWantedPostDetail({ wantedPost, onRefresh }) {
-  const router = useRouter();
+export default function PublicWantedPostDetail({ wantedPost, distanceMiles, onRefresh }) {
   const isVerifiedOwner = useIsVerifiedOwner();
   const fitsQuery = useFacilityFits(wantedPost.id);
-  const { id, producer, areaName, distanceMiles, status } = wantedPost;
+  const { id, producer, areaName, status } = wantedPost;
   const bestFit = fitsQuery.data?.[0];
 
   const summary = (
     <>
       <AuthorHeader
-        {...{ areaName, distanceMiles }}
         member={producer}
+        areaName={areaName}
+        distanceMiles={distanceMiles}
         badge={getListingBadge('wanted', wantedPost)}
       />
       {bestFit && <Banner {...getFitBanner(bestFit)} />}
@@ -49,14 +47,10 @@ export default function PublicWantedPostDetail({ wantedPost, onRefresh }) {
   );
 
   const renderFacility = ({ item: facility }) => (
-    <ListRow
+    <OwnFacilitySummaryRow
+      facility={facility}
       tone={FIT_BADGES[facility.fit].tone}
-      title={facility.label}
-      subtitle={formatOwnFacilitySummary(facility)}
-      figure={formatNumber(facility.capacityHead)}
-      figureCaption="head"
       badges={[FIT_BADGES[facility.fit]]}
-      onPress={() => router.push(`/facilities/${facility.id}`)}
     />
   );
 

@@ -1,37 +1,32 @@
 import { useOpenWantedPost } from '../../hooks/useWantedPost';
-import { formatShortArea } from '../../utils/facilityFormatters';
-import { formatDateRange, formatDistance, formatNumber, joinDetails } from '../../utils/formatters';
-import { LABELS, STATUS_TONES } from '../../utils/labels';
+import { appendDistance, formatShortArea } from '../../utils/facilityFormatters';
+import { formatDateRange, formatNumber } from '../../utils/formatters';
+import { getListingBadge, OWN_BADGE } from '../../utils/listings';
 import { FIT_BADGES, formatWeightRange } from '../../utils/wantedPosts';
 import ListRow from '../ListRow';
 
-/**
- * A Wanted post as owners see it. Without `onPress`, a tap opens its detail screen, which measures
- * the distance from `centerZip` as the list did.
- */
-export default function WantedPostCard({ wantedPost, centerZip, onPress }) {
-  const openWantedPost = useOpenWantedPost(centerZip);
+/** A Wanted post as owners see it. A tap opens its detail screen. */
+export default function WantedPostCard({ wantedPost }) {
+  const openWantedPost = useOpenWantedPost();
   const { producer, areaName, distanceMiles, status, fit, startDate, endDate } = wantedPost;
+  const statusBadge = getListingBadge('wanted', wantedPost);
 
   return (
     <ListRow
-      tone={STATUS_TONES[status]}
+      tone={statusBadge.tone}
       avatarName={producer.pseudonym}
       title={producer.pseudonym}
-      subtitle={joinDetails(
-        formatShortArea(areaName),
-        distanceMiles !== undefined && formatDistance(distanceMiles),
-      )}
+      subtitle={appendDistance(formatShortArea(areaName), distanceMiles)}
       figure={formatNumber(wantedPost.headCount)}
       figureCaption="head"
       badges={[
-        wantedPost.isOwn && { label: 'Yours', tone: 'blue' },
-        status !== 'open' && { label: LABELS.WantedPostStatus[status], tone: STATUS_TONES[status] },
+        wantedPost.isOwn && OWN_BADGE,
+        status !== 'open' && statusBadge,
         FIT_BADGES[fit],
         { label: formatDateRange(startDate, endDate), tone: fit ? 'slate' : 'green' },
         { label: formatWeightRange(wantedPost) },
       ]}
-      onPress={onPress ?? (() => openWantedPost(wantedPost))}
+      onPress={() => openWantedPost(wantedPost)}
     />
   );
 }

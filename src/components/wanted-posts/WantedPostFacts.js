@@ -1,15 +1,14 @@
-import { COLORS } from '../../theme';
-import { formatCount, formatDaysAgo, formatFullDate, formatNumber } from '../../utils/formatters';
+import { formatCount, formatFullDate, formatNumber } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
-import BadgeRow from '../BadgeRow';
 import Card from '../Card';
 import DetailRow from '../DetailRow';
+import BiosecurityRow from '../listing-detail/BiosecurityRow';
+import ListingNotes from '../listing-detail/ListingNotes';
 import StatTileRow from '../StatTileRow';
-import Text from '../Text';
 
 /** Every public field of a Wanted post, as siblings for a container that spaces them. */
 export default function WantedPostFacts({ wantedPost }) {
-  const { durationWeeks, barnTypes, biosecurity, notes } = wantedPost;
+  const { durationWeeks, barnTypes, biosecurity } = wantedPost;
 
   return (
     <>
@@ -44,23 +43,12 @@ export default function WantedPostFacts({ wantedPost }) {
           label="Barn type"
           value={barnTypes.map((barnType) => LABELS.BarnType[barnType]).join(' or ') || 'Any'}
         />
-        <DetailRow
-          icon="shield-check-outline"
-          label="Biosecurity"
+        <BiosecurityRow
+          tags={biosecurity}
           value={biosecurity.length === 0 ? 'None required' : 'Required'}
         />
-        <BadgeRow
-          badges={biosecurity.map((tag) => ({ label: LABELS.BiosecurityTag[tag], tone: 'green' }))}
-        />
       </Card>
-      {notes ? (
-        <Card title="Notes">
-          <Text color={COLORS.textSecondary}>{notes}</Text>
-        </Card>
-      ) : null}
-      <Text variant="caption" align="center">
-        Last confirmed {formatDaysAgo(wantedPost.confirmedAt)}
-      </Text>
+      <ListingNotes listing={wantedPost} title="Notes from the producer" />
     </>
   );
 }

@@ -22,7 +22,7 @@ export default function WantedFitsScreen() {
     <Screen header={<BackHeader title="Wanted fits" subtitle={subtitle} />}>
       <PagedList
         query={query}
-        renderItem={({ item }) => <WantedPostCard wantedPost={item} centerZip={facility?.zip} />}
+        renderItem={({ item }) => <WantedPostCard wantedPost={item} />}
         header={
           query.data?.length > 0 && (
             <Text variant="caption">
@@ -33,7 +33,7 @@ export default function WantedFitsScreen() {
         }
         emptyState={
           <EmptyState
-            icon="pig-variant-outline"
+            icon="pig"
             title="No Wanted posts fit this barn"
             message="New ones show up here. A barn with longer dates and every biosecurity measure listed fits more posts."
             action={{ label: 'Edit barn', variant: 'tinted', onPress: openEditor }}

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import ActionBar from '../../../../src/components/ActionBar';
 import BackButton from '../../../../src/components/BackButton';
 import BackHeader from '../../../../src/components/BackHeader';
-import Button from '../../../../src/components/Button';
 import StartConversationButton from '../../../../src/components/conversations/StartConversationButton';
 import FacilityDetails from '../../../../src/components/facilities/FacilityDetails';
+import OwnFacilityActions from '../../../../src/components/facilities/OwnFacilityActions';
 import ApproximateAreaMap from '../../../../src/components/listing-detail/ApproximateAreaMap';
 import FlagButton from '../../../../src/components/moderation/FlagButton';
 import QueryState from '../../../../src/components/QueryState';
@@ -12,16 +12,13 @@ import Screen from '../../../../src/components/Screen';
 import ScrollBody from '../../../../src/components/ScrollBody';
 import StatusBanners from '../../../../src/components/StatusBanners';
 import { useFacility } from '../../../../src/hooks/useFacility';
-import { useOpenEditor } from '../../../../src/hooks/useOpenEditor';
 import { parseSearchParams } from '../../../../src/utils/searchCriteria';
 
 function LoadedFacility({ facility, search, wantedPostId, onRefresh }) {
-  const openEditor = useOpenEditor('facility', facility.id);
-
   const footer = !facility.isRemoved && (
     <ActionBar>
       {facility.isOwn ? (
-        <Button icon="pencil-outline" label="Edit" onPress={openEditor} />
+        <OwnFacilityActions facilityId={facility.id} />
       ) : (
         <StartConversationButton
           listingType="facility"

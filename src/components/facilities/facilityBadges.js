@@ -1,1 +1,0 @@
-export const OWN_BADGE = { label: 'Yours', tone: 'blue', icon: 'barn' };
