@@ -9,8 +9,3 @@ export function requestSignInCode(email) {
 export async function signIn(credentials) {
   await startSession(await apiClient.post('/auth/sessions', credentials, PUBLIC_REQUEST));
 }
-
-/** The server also clears the push token. */
-export function revokeSession() {
-  return apiClient.delete('/auth/sessions/current');
-}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { revokeSession } from '../api/auth';
 import { deleteProfile } from '../api/profile';
 import { endSession } from '../api/sessionLifecycle';
+import { revokeSession } from '../api/sessionRevocation';
 import { requestConfirmation } from '../store/confirmationStore';
 import { clearOutbox, getUnsentMessageCount, restoreOutbox } from '../store/outboxStore';
 import { useUserId } from '../store/sessionStore';
@@ -43,7 +43,6 @@ async function eraseUserData(userId) {
 
 export function useSignOut() {
   const userId = useUserId();
-  // Signing out works without a signal too: the tokens then only leave this phone.
   const { mutate, isPending } = useMutation({
     mutationFn: revokeSession,
     onSettled: () => eraseUserData(userId),

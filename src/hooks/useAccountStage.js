@@ -1,11 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { restoreSession } from '../api/sessionLifecycle';
+import { revokePendingSessions } from '../api/sessionRevocation';
+import { useServices } from '../services/ServicesContext';
+import { useIsOnline } from '../store/connectivityStore';
 import { useIsSignedOut } from '../store/sessionStore';
 import { showToast } from '../store/toastStore';
 import { useProfileQuery } from './useProfile';
 
-// An unverified account has no socket, so it polls for the moderator's decision.
+// No socket event carries a moderator's decision, so the profile is polled.
 export const PROFILE_POLL_INTERVALS_MS = { pending: 5000, rejected: 15_000, verified: 60_000 };
 
 function getStage(isSignedOut, profile) {
@@ -30,6 +33,16 @@ function useVerificationChange(verification) {
   }, [queryClient, verification]);
 }
 
+/** Finishes, at launch and on each reconnection, a sign-out that did not reach the server. */
+function usePendingRevocations() {
+  const { crashReporter } = useServices();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) revokePendingSessions().catch(crashReporter.captureException);
+  }, [isOnline, crashReporter]);
+}
+
 /**
  * Restores the session and keeps the profile fresh. Mounted once, by the root layout.
  *
@@ -41,6 +54,7 @@ export function useAccountStage() {
     refetchInterval: (query) => PROFILE_POLL_INTERVALS_MS[query.state.data?.verification] ?? false,
   });
   useVerificationChange(profileQuery.data?.verification);
+  usePendingRevocations();
 
   useEffect(() => {
     restoreSession();

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { restoreSession } from '../../src/api/sessionLifecycle';
+import { revokePendingSessions } from '../../src/api/sessionRevocation';
 import { PROBE_INTERVAL_MS } from '../../src/hooks/useConnectivityMonitor';
 import { enqueueMessage } from '../../src/store/outboxStore';
 import { readStoredSession } from '../../src/store/sessionStore';
@@ -55,6 +56,44 @@ describe('sign-out', () => {
 
     expect(screen).toHavePathname('/sign-in');
     await expect(readStoredSession()).resolves.toBeNull();
+  });
+
+  describe('without a connection', () => {
+    const REVOKE_URL = '/auth/sessions/current';
+
+    async function signOutOffline() {
+      const { user } = await renderApp('/profile');
+      act(disconnectServer);
+      await signOut(user);
+      mockApi.reset();
+      mockApi.onGet('/health').reply(200, { status: 'ok' });
+    }
+
+    it('revokes the session once the server answers', async () => {
+      await signOutOffline();
+      mockApi.onPost('/auth/sessions/refresh').reply(200, buildTokens({ accessToken: 'renewed' }));
+      mockApi.onDelete(REVOKE_URL).reply(204);
+
+      await advanceTime(PROBE_INTERVAL_MS);
+      await advanceTime(10);
+
+      const requests = getRequests('delete', REVOKE_URL);
+      expect(requests.map(({ headers }) => headers.Authorization)).toEqual(['Bearer renewed']);
+    });
+
+    it.each([
+      ['forgets an expired session', 401, 'unauthenticated', 1],
+      ['tries again after a server error', 500, 'internal_error', 2],
+    ])('%s', async (_behaviour, status, code, expectedCount) => {
+      await signOutOffline();
+      mockApi.onPost('/auth/sessions/refresh').reply(status, buildError(code));
+      await advanceTime(PROBE_INTERVAL_MS);
+      await advanceTime(10);
+
+      await act(revokePendingSessions);
+
+      expect(getRequests('post', '/auth/sessions/refresh')).toHaveLength(expectedCount);
+    });
   });
 
   it('warns of unsent messages', async () => {
