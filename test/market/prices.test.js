@@ -46,7 +46,17 @@ describe('the price summary', () => {
 
     await user.press(await screen.findByRole('radio', { name: 'Mar 2026, $3.00' }));
 
-    expect(screen.getByText('Mar 2026 · 4 reports · $36 / yr')).toBeOnTheScreen();
+    expect(screen.getByText('Mar 2026 · $3.00')).toBeOnTheScreen();
+    expect(screen.getByText('4 reports · $36 / yr')).toBeOnTheScreen();
+  });
+
+  it('steps back to a month without an average', async () => {
+    const { user } = await renderPrices({ averagesByMonth: { '2026-12': 350 } });
+
+    await user.press(await screen.findByRole('button', { name: 'Previous month' }));
+
+    expect(screen.getByText('Nov 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Too few reports')).toBeOnTheScreen();
   });
 
   it('answers "Awaiting verification" when a pending member presses Report a price', async () => {

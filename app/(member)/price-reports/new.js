@@ -77,10 +77,10 @@ export default function NewPriceReportScreen() {
         label="Category"
         options={getOptions('PriceCategory')}
       />
+      <MoneyField form={form} name="amountCents" label="Price" unit={LABELS.PriceUnit[unit]} />
       {unit === spaceUnit && (
         <ChipField form={form} name="spaceUnit" label="Unit" options={SPACE_UNIT_OPTIONS} />
       )}
-      <MoneyField form={form} name="amountCents" label="Price" unit={LABELS.PriceUnit[unit]} />
       <DateField
         form={form}
         name="observedOn"

@@ -1,22 +1,11 @@
 import findLastIndex from 'lodash/findLastIndex';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../theme';
-import { formatCount, formatMonth, formatWholeDollars, joinDetails } from '../../utils/formatters';
-import { formatPrice } from '../../utils/prices';
 import Card from '../Card';
 import Text from '../Text';
+import MonthStepper from './MonthStepper';
 import TrendChart from './TrendChart';
 
 const TITLE = '12-month trend';
-
-function formatMonthDetails({ month, reportCount, yearlyAverageCents }) {
-  return joinDetails(
-    formatMonth(month),
-    reportCount && formatCount(reportCount, 'report'),
-    yearlyAverageCents && `${formatWholeDollars(yearlyAverageCents)} / yr`,
-  );
-}
 
 /** Starts at the latest month with an average. */
 export default function TrendCard({ trend }) {
@@ -32,34 +21,12 @@ export default function TrendCard({ trend }) {
   }
 
   const selectedIndex = chosenIndex ?? latestIndex;
-  const { averageCents } = trend[selectedIndex];
 
   return (
-    <Card>
-      <View>
-        <View style={styles.titleRow}>
-          <Text variant="strong" role="heading">
-            {TITLE}
-          </Text>
-          <Text variant="strong" color={averageCents ? COLORS.heading : COLORS.textSecondary}>
-            {averageCents ? formatPrice(averageCents) : 'No average'}
-          </Text>
-        </View>
-        <Text variant="caption" align="right">
-          {formatMonthDetails(trend[selectedIndex])}
-        </Text>
-      </View>
+    <Card title={TITLE}>
       <TrendChart trend={trend} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
+      <MonthStepper trend={trend} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
       <Text variant="caption">Months with fewer than 3 reporters are left blank.</Text>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});
