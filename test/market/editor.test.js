@@ -151,6 +151,15 @@ describe('uploading photos', () => {
     expect(editor.pickPhotos).toHaveBeenLastCalledWith({ source: 'camera', limit: 2 });
   });
 
+  it('holds the post while picked photos are being resized', async () => {
+    const { user, pickPhotos } = await renderFilledEditor();
+    pickPhotos.mockReturnValueOnce(new Promise(() => {}));
+
+    await pressButton(user, LIBRARY_BUTTON);
+
+    expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+  });
+
   it('offers no more photos after six', async () => {
     await addPhotos(await renderFilledEditor(), 6);
 

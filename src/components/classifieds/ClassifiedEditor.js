@@ -1,4 +1,5 @@
 import { SUBMIT_CANCELLED, useDraftForm } from '../../hooks/useDraftForm';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import { CLASSIFIED_RULES, MAX_PHOTO_COUNT } from '../../utils/classifiedForm';
 import { getOptions } from '../../utils/labels';
@@ -19,6 +20,7 @@ export default function ClassifiedEditor({
   onSubmit,
   onSuccess,
 }) {
+  const picker = usePhotoPicker();
   const uploads = usePhotoUploads();
 
   const handleSubmit = async ({ photos, ...fields }, idempotencyKey) => {
@@ -36,15 +38,23 @@ export default function ClassifiedEditor({
   });
 
   return (
-    <FormScreen {...{ form, title, submitLabel }}>
-      <PhotosField {...{ form, uploads }} name="photos" label="Photos" maxCount={MAX_PHOTO_COUNT} />
+    <FormScreen
+      {...{ form, title, submitLabel }}
+      submitDisabledReason={picker.activeSource && 'Adding your photos…'}
+    >
+      <PhotosField
+        {...{ form, picker, uploads }}
+        name="photos"
+        label="Photos"
+        maxCount={MAX_PHOTO_COUNT}
+      />
       <ChipField
         form={form}
         name="category"
         label="Category"
         options={getOptions('ClassifiedCategory')}
       />
-      <TextField form={form} name="title" label="Title" placeholder="Stainless 5-hole feeders" />
+      <TextField form={form} name="title" label="Title" placeholder="What are you offering?" />
       <MoneyField
         form={form}
         name="priceCents"

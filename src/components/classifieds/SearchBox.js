@@ -1,8 +1,9 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import contract from '../../api/contract.json';
-import { COLORS, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
+import { COLORS, SIZES, SPACING } from '../../theme';
+import BareTextInput from '../forms/BareTextInput';
 import InputBox from '../forms/InputBox';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -30,21 +31,18 @@ export default function SearchBox({ onSearch, style }) {
   return (
     <InputBox isFocused={isFocused} style={[styles.box, style]}>
       <Icon name="magnify" color={COLORS.textSecondary} />
-      <TextInput
+      <BareTextInput
         aria-label="Search classifieds"
         placeholder="Search"
-        placeholderTextColor={COLORS.placeholder}
         value={text}
         maxLength={contract.ClassifiedSearchText.maxLength}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
         onChangeText={handleChange}
         onSubmitEditing={() => scheduleSearch.flush()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
       />
       {text !== '' && (
         <Touchable aria-label="Clear search" onPress={handleClear} style={styles.clear}>
@@ -57,17 +55,6 @@ export default function SearchBox({ onSearch, style }) {
 
 const styles = StyleSheet.create({
   box: { gap: SPACING.sm, paddingRight: 0, backgroundColor: COLORS.card },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.control - 2,
-    padding: 0,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: COLORS.text,
-    // InputBox draws the focus ring.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
   clear: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { SPACING } from '../../theme';
 import { getUploadErrorMessage } from '../../utils/uploadErrors';
 import Field from '../forms/Field';
@@ -19,10 +18,10 @@ function listUploadErrors(photos, statusById) {
   });
 }
 
-/** `uploads` is a `usePhotoUploads` result. Each picked photo starts uploading at once. */
-export default function PhotosField({ form, name, label, maxCount, uploads }) {
+/** Takes the results of `usePhotoPicker` and `usePhotoUploads`. A picked photo uploads at once. */
+export default function PhotosField({ form, name, label, maxCount, picker, uploads }) {
   const { value: photos, onChange, error, isDisabled } = useField(form, name);
-  const { pickPhotos, activeSource } = usePhotoPicker();
+  const { pickPhotos, activeSource } = picker;
   const disabled = isDisabled || form.formState.isSubmitting;
   const listOtherPhotos = (photo) => photos.filter(({ id }) => id !== photo.id);
 
