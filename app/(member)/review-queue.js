@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import BackHeader from '../../src/components/BackHeader';
 import ChipGroup from '../../src/components/ChipGroup';
 import EmptyState from '../../src/components/EmptyState';
@@ -8,6 +9,7 @@ import SuspendedMemberCard from '../../src/components/moderation/SuspendedMember
 import PagedList from '../../src/components/PagedList';
 import Screen from '../../src/components/Screen';
 import { useFlaggedContent, useReviewUsers } from '../../src/hooks/useModeration';
+import { SPACING } from '../../src/theme';
 
 function formatQueueLabel({ name, query }) {
   if (!query.data?.length) return name;
@@ -48,21 +50,18 @@ export default function ReviewQueueScreen() {
 
   return (
     <Screen header={<BackHeader title="Review queue" subtitle="Longest waiting first" />}>
+      <ChipGroup
+        scrollable
+        label="Queue"
+        options={queues.map((queue, index) => ({ value: index, label: formatQueueLabel(queue) }))}
+        value={selectedIndex}
+        onChange={setSelectedIndex}
+        style={styles.queues}
+      />
       <PagedList
         key={name}
         query={query}
         renderItem={renderItem}
-        header={
-          <ChipGroup
-            label="Queue"
-            options={queues.map((queue, index) => ({
-              value: index,
-              label: formatQueueLabel(queue),
-            }))}
-            value={selectedIndex}
-            onChange={setSelectedIndex}
-          />
-        }
         emptyState={
           <EmptyState
             icon="check-all"
@@ -79,3 +78,7 @@ export default function ReviewQueueScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  queues: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+});

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import { formatDaysAgo } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
 import DetailRow from '../DetailRow';
@@ -16,7 +17,11 @@ export default function ReviewUserCard({ user, children }) {
       <DetailRow icon="incognito" label="Pseudonym" value={user.pseudonym} />
       <DetailRow icon="map-marker-outline" label="Area" value={user.homeAreaName} />
       {user.phone && <DetailRow icon="phone-outline" label="Phone" value={user.phone} />}
-      <DetailRow icon="clock-outline" label="Applied" value={formatDaysAgo(user.appliedAt)} />
+      <DetailRow
+        icon="clock-outline"
+        label="Applied"
+        value={upperFirst(formatDaysAgo(user.appliedAt))}
+      />
       {children}
     </ListRow>
   );
