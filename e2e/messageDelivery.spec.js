@@ -132,6 +132,23 @@ test('an absence of several pages is backfilled without a gap', async ({
   }).toPass({ intervals: [200], timeout: 60_000 });
 });
 
+test('the latest message stays in view when the list shrinks', async ({
+  createMember,
+  openApp,
+  serverUrl,
+}) => {
+  const { owner, producer, conversation, threadUrl } = await createThread(createMember);
+  await postMessages(serverUrl, owner, conversation.id, createLoadTexts(30));
+  const page = await openThread(openApp, producer, threadUrl);
+  const latestMessage = page.getByText('Load 30', { exact: true });
+  await expect(latestMessage).toBeInViewport();
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('A long message. '.repeat(200));
+
+  await expect(page.getByText('Keep it to 2,000 characters')).toBeVisible();
+  await expect(latestMessage).toBeInViewport({ ratio: 1 });
+});
+
 test('loading an older page leaves the visible messages in place', async ({
   createMember,
   openApp,

@@ -11,8 +11,8 @@ import { invalidateResources } from './queryClient';
 
 const LIVE_RESOURCE_NAMES = ['conversations', 'messages', 'unread-counts', 'alerts'];
 
-/** A deal's status decides its listing's status, and so what a search finds. */
-export function invalidateDealResources() {
+/** For a new or changed listing. A deal's status counts, because it decides its listing's status. */
+export function invalidateListingResources() {
   invalidateResources('facilities', 'wanted-posts', 'matches', 'map-pins');
 }
 
@@ -40,7 +40,7 @@ export function subscribeToServerEvents(socket, { userId, showNotification }) {
 
   socket.on('status:change', ({ conversation }) => {
     storeConversation(conversation);
-    invalidateDealResources();
+    invalidateListingResources();
     // A contract changes `allowedDealStatuses` in the barn's other threads, which get no event.
     if (conversation.isAuthor && conversation.listingType === 'facility') {
       invalidateResources('conversations');
@@ -55,7 +55,8 @@ export function subscribeToServerEvents(socket, { userId, showNotification }) {
   });
 
   socket.on('alert:new', ({ alert }) => {
-    invalidateResources('alerts', 'unread-counts', 'matches', 'map-pins');
+    invalidateResources('alerts', 'unread-counts');
+    invalidateListingResources();
     showNotification(createAlertNotification(alert));
   });
 }

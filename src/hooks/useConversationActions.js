@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { getConversationKey, getHistoryKey, storeConversation } from '../api/conversationCache';
 import { setDealStatus, shareIdentity } from '../api/conversations';
-import { invalidateDealResources } from '../api/socketEvents';
+import { invalidateListingResources } from '../api/socketEvents';
 import { requestConfirmation } from '../store/confirmationStore';
 import { showErrorToast, showToast } from '../store/toastStore';
 import { describeDealAction, formatStaleDealMessage } from '../utils/dealText';
@@ -39,7 +39,7 @@ export function useDealStatusChange(conversation) {
   const { mutate, isPending } = useConversationMutation(
     conversation.id,
     (change) => setDealStatus(conversation.id, change),
-    invalidateDealResources,
+    invalidateListingResources,
   );
 
   const changeDealStatus = async (status) => {

@@ -13,6 +13,12 @@ import { showErrorToast } from '../store/toastStore';
 import { useFallbackPolling } from './useFallbackPolling';
 import { usePagedQuery } from './usePagedQuery';
 
+const ENDED_DEAL_STATUSES = ['closed', 'cancelled'];
+
+function isActive({ readOnlyReason, dealStatus }) {
+  return !readOnlyReason && !ENDED_DEAL_STATUSES.includes(dealStatus);
+}
+
 function selectLatestFirst({ pages }) {
   const conversations = pages.flatMap((page) => page.items);
   return orderBy(uniqBy(conversations, 'id'), ['lastMessageAt', 'id'], ['desc', 'desc']);
@@ -26,6 +32,12 @@ export function useConversations({ wantedPostId } = {}) {
     select: selectLatestFirst,
     refetchInterval: useFallbackPolling(),
   });
+}
+
+/** The user's thread on a listing, unless it has ended or is beyond the loaded pages. */
+export function useActiveConversation(listingId) {
+  const { data: conversations } = useConversations();
+  return conversations?.find((item) => item.listingId === listingId && isActive(item));
 }
 
 export function useConversation(conversationId) {

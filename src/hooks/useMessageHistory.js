@@ -59,5 +59,5 @@ export function useMessageHistory({ id: conversationId, lastMessage }) {
     else query.refetch();
   };
 
-  return { history, hasOlder, isLoadingOlder, loadOlder };
+  return { query, history, hasOlder, isLoadingOlder, loadOlder };
 }

@@ -10,6 +10,7 @@ import { showToast } from '../store/toastStore';
 import { getErrorMessage } from '../utils/errorMessages';
 import { formatCount } from '../utils/formatters';
 import { createIdentityConsent } from '../utils/identityConsent';
+import { hasSeveralOwners } from '../utils/outreach';
 import { SUBMIT_CANCELLED, useDraftForm } from './useDraftForm';
 import { MESSAGE_RULE } from './useMessageDraft';
 import { useProfile } from './useProfile';
@@ -63,7 +64,7 @@ export function useOutreachForm(recipients, wantedPostId) {
     requestConfirmation(
       createIdentityConsent(profile, {
         title: `Start ${formatCount(recipients.length, 'formal conversation')}?`,
-        recipientName: recipients.length > 1 ? 'Each owner' : 'The owner',
+        recipientName: hasSeveralOwners(recipients) ? 'Each owner' : 'The owner',
         confirmLabel: 'Share and send',
       }),
     );

@@ -37,7 +37,9 @@ export function formatEventMessage({ kind, dealStatus }, { isOwn, pseudonym }) {
   if (kind === 'identity') {
     return isOwn ? 'You shared your identity' : `${pseudonym} shared their identity`;
   }
-  return `${isOwn ? 'You' : pseudonym} marked this ${LABELS.DealStatus[dealStatus]}`;
+  const actorName = isOwn ? 'You' : pseudonym;
+  if (dealStatus === 'cancelled') return `${actorName} cancelled the deal`;
+  return `${actorName} marked this ${LABELS.DealStatus[dealStatus]}`;
 }
 
 /** The last message, as one line of the chat list. */

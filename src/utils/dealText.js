@@ -72,6 +72,7 @@ export function describeDealState(conversation) {
   const noun = LISTING_NOUNS[listingType];
 
   if (dealStatus === 'under_contract') return 'Close the deal when the contract ends.';
+  if (hasReservation && !isAuthor) return 'Confirmed. Next, they mark it Under Contract.';
   if (hasReservation) return `Confirmed. The ${noun} is out of search.`;
   if (isAuthor && !conversation.allowedDealStatuses.includes('under_contract')) {
     return `This ${noun} is under contract in another chat.`;

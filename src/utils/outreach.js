@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import { formatBarnSize } from './conversationText';
 import { formatDate, formatNumber } from './formatters';
 
@@ -42,4 +43,9 @@ export function createRecipients(facilities, search) {
       text: createFirstMessage(facility, shares[index], search),
     }))
     .filter(({ facility }) => !facility.isOwn);
+}
+
+/** Several barns of one combination can have the same owner. */
+export function hasSeveralOwners(recipients) {
+  return uniqBy(recipients, ({ facility }) => facility.owner.id).length > 1;
 }

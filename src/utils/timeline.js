@@ -53,13 +53,18 @@ function createMessageRows(history, conversation, userId) {
 
 /** @returns {TimelineRow[]} Oldest first. */
 export function buildTimeline({ conversation, history, unsentMessages, userId }) {
-  const { otherMember, attachedFacility, ownFacility } = conversation;
+  const { otherMember, attachedFacility, ownFacility, readOnlyReason } = conversation;
   const messageRows = createMessageRows(history, conversation, userId);
 
   // An entry whose acknowledgement was lost is in the history already.
   const storedKeys = new Set(messageRows.map(({ key }) => key));
   const unsentRows = unsentMessages
-    .map((entry) => ({ key: getMessageKey(userId, entry.clientId), type: 'unsent', entry }))
+    .map((entry) => ({
+      key: getMessageKey(userId, entry.clientId),
+      type: 'unsent',
+      entry,
+      canRetry: !readOnlyReason,
+    }))
     .filter(({ key }) => !storedKeys.has(key));
 
   const introRow = {

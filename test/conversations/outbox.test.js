@@ -10,9 +10,11 @@ import { buildError, buildProfile, buildTokens, USER_ID } from '../support/fixtu
 import { mockApi } from '../support/mockApi';
 import { advanceTime } from '../support/renderApp';
 import {
+  buildConversation,
   buildNumberedMessage,
   getSentPayloads,
   pressButton,
+  receiveEvent,
   receiveMessage,
   renderChat,
   runAndSettle,
@@ -167,6 +169,18 @@ describe('a refusal', () => {
     await pressButton(user, 'Retry');
 
     expect(getSentTexts(socket)).toEqual(['Loading Friday', 'Loading Friday']);
+  });
+
+  it('offers no Retry once the thread is read-only', async () => {
+    const { user, socket } = await renderChat();
+    await sendText(user, 'Loading Friday');
+    await refuseLastMessage(socket, 'conversation_read_only');
+    const conversation = buildConversation({ readOnlyReason: 'listing_deleted' });
+
+    await receiveEvent(socket, 'status:change', { conversation });
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   it('removes the message on a confirmed Discard', async () => {

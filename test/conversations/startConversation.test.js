@@ -100,6 +100,15 @@ describe('on a barn', () => {
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   });
 
+  it('links an active thread to the Wanted post when it is opened', async () => {
+    const conversations = [buildConversation()];
+    const { user } = await renderButton({ wantedPostId: 'wanted-post-1' }, { conversations });
+
+    await pressButton(user, 'Open conversation');
+
+    expect(getStartBodies()).toMatchObject([{ wantedPostId: 'wanted-post-1' }]);
+  });
+
   it('offers a new thread after a cancelled deal', async () => {
     await renderButton({}, { conversations: [buildConversation({ dealStatus: 'cancelled' })] });
 
@@ -108,12 +117,32 @@ describe('on a barn', () => {
 });
 
 describe('on a Wanted post', () => {
+  const wantedPost = buildWantedPost();
+  const HOME_BARN = buildFacility({ id: 'home', label: 'Home north' });
+  const RIVER_BARN = buildFacility({ id: 'river', label: 'River bottom' });
+
+  function renderForOwner(facilities, conversations) {
+    mockApi.onGet('/facilities').reply(200, buildPage(facilities));
+    mockApi.onGet(/fits$/).reply(200, buildPage(facilities.slice(1)));
+    const profile = buildProfile({ roles: ['owner'] });
+    return renderButton({ listingType: 'wanted', listing: wantedPost }, { conversations, profile });
+  }
+
+  it('preselects the barn that fits', async () => {
+    const { user } = await renderForOwner([HOME_BARN, RIVER_BARN]);
+
+    await pressButton(user, START_LABEL);
+
+    expect(
+      await screen.findByRole('radio', { name: 'River bottom', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
-    [/^Home north/, 'facility-1'],
-    [/^No barn/, undefined],
+    ['Home north', 'home'],
+    ['No barn', undefined],
   ])('sends the choice %s as facilityId %s', async (optionName, expectedFacilityId) => {
-    mockApi.onGet('/facilities').reply(200, buildPage([buildFacility({ label: 'Home north' })]));
-    const { user } = await renderButton({ listingType: 'wanted', listing: buildWantedPost() });
+    const { user } = await renderForOwner([HOME_BARN, RIVER_BARN]);
 
     await pressButton(user, START_LABEL);
     await user.press(screen.getByRole('radio', { name: optionName }));
@@ -121,6 +150,25 @@ describe('on a Wanted post', () => {
     await pressButton(user, 'Share and start');
 
     expect(getStartBodies()[0].facilityId).toBe(expectedFacilityId);
+  });
+
+  it('goes straight to the consent when the owner has no barn', async () => {
+    const { user } = await renderForOwner([]);
+
+    await pressButton(user, START_LABEL);
+
+    expect(screen.getByRole('button', { name: 'Share and start' })).toBeOnTheScreen();
+  });
+
+  it('attaches a barn to an active thread without a second consent', async () => {
+    const conversation = buildConversation({ listingType: 'wanted', listingId: wantedPost.id });
+    const { user } = await renderForOwner([HOME_BARN], [conversation]);
+
+    await pressButton(user, 'Attach barn');
+    await user.press(screen.getByRole('radio', { name: 'Home north' }));
+    await pressButton(user, 'Continue');
+
+    expect(getStartBodies()).toMatchObject([{ facilityId: 'home' }]);
   });
 });
 

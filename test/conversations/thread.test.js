@@ -64,6 +64,18 @@ describe('the history', () => {
     expect(formatTime.mock.calls).toEqual([[newMessage.sentAt]]);
   });
 
+  it('offers Retry when the messages fail to load', async () => {
+    mockThread(buildConversation());
+    mockApi.onGet(MESSAGES_URL).reply(500, buildError('internal_error'));
+    const { user } = await renderApp(THREAD_URL);
+    await screen.findByText("Some messages didn't load");
+    mockThread(buildConversation(), [buildNumberedMessage(1)]);
+
+    await pressButton(user, 'Retry loading messages');
+
+    expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  });
+
   it('says "Not available" for a thread of other members', async () => {
     mockApi.onGet(THREAD_URL).reply(404, buildError('not_found'));
 

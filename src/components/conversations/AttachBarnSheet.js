@@ -1,70 +1,52 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFacilityFits } from '../../hooks/useFits';
 import { useOwnFacilities } from '../../hooks/useOwnFacilities';
-import { COLORS, RADII, SIZES, SPACING, TONES } from '../../theme';
+import { RADII, SIZES, SPACING } from '../../theme';
 import { formatBarnSize } from '../../utils/conversationText';
 import { joinDetails } from '../../utils/formatters';
 import { LABELS } from '../../utils/labels';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
-import Icon from '../Icon';
 import QueryState from '../QueryState';
+import RadioOption from '../RadioOption';
 import Sheet from '../Sheet';
 import Skeleton from '../Skeleton';
 import SkeletonGroup from '../SkeletonGroup';
-import Text from '../Text';
-import Touchable from '../Touchable';
 
-function BarnOption({ label, description, isSelected, onPress }) {
-  return (
-    <Touchable
-      role="radio"
-      aria-label={`${label}, ${description}`}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
-    >
-      <Icon
-        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-        color={isSelected ? COLORS.primary : COLORS.textSecondary}
-      />
-      <View style={styles.texts}>
-        <Text variant="strong">{label}</Text>
-        <Text variant="caption">{description}</Text>
-      </View>
-    </Touchable>
-  );
-}
+const NO_FACILITY = { id: undefined };
 
 function describeFacility({ capacityHead, barnType, status, hidden }) {
   const statusLabel = hidden ? 'Hidden' : LABELS.FacilityStatus[status];
   return joinDetails(formatBarnSize(capacityHead, barnType), statusLabel);
 }
 
-/** `onContinue` receives the id of the chosen barn, or undefined for none. */
-export default function AttachBarnSheet({ recipientName, onContinue, onClose }) {
+/** Starts at the best fit. `onContinue` receives the chosen barn's id, or undefined for none. */
+export default function AttachBarnSheet({ wantedPost, onContinue, onClose }) {
   const facilitiesQuery = useOwnFacilities();
-  const [facilityId, setFacilityId] = useState();
+  const { data: fittingFacilities } = useFacilityFits(wantedPost.id);
+  const [choice, setChoice] = useState(null);
+  const facilityId = (choice ?? fittingFacilities?.[0])?.id;
 
   const renderOptions = (facilities) => (
     <View role="radiogroup" aria-label="Your barns" style={styles.options}>
-      <BarnOption
-        label="No barn"
-        description={facilities.length > 0 ? 'Just start talking' : "You haven't listed one yet"}
-        isSelected={!facilityId}
-        onPress={() => setFacilityId(undefined)}
-      />
       {facilities
         .filter((facility) => !facility.isRemoved)
         .map((facility) => (
-          <BarnOption
+          <RadioOption
             key={facility.id}
             label={facility.label}
             description={describeFacility(facility)}
-            isSelected={facility.id === facilityId}
-            onPress={() => setFacilityId(facility.id)}
+            selected={facility.id === facilityId}
+            onPress={() => setChoice(facility)}
           />
         ))}
+      <RadioOption
+        label="No barn"
+        description="Just start talking"
+        selected={!facilityId}
+        onPress={() => setChoice(NO_FACILITY)}
+      />
     </View>
   );
 
@@ -72,7 +54,7 @@ export default function AttachBarnSheet({ recipientName, onContinue, onClose }) 
     <Sheet
       visible
       title="Attach a barn?"
-      subtitle={`${recipientName} sees its public listing, never its name or address.`}
+      subtitle={`${wantedPost.producer.pseudonym} sees its public listing, never its name or address.`}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -106,16 +88,4 @@ export default function AttachBarnSheet({ recipientName, onContinue, onClose }) 
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.sm },
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: COLORS.border,
-  },
-  selectedOption: { borderColor: COLORS.primary, backgroundColor: TONES.green.fill },
-  texts: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
 import ActionBar from '../ActionBar';
+import BareTextInput from '../forms/BareTextInput';
 import InputBox from '../forms/InputBox';
 import IconButton from '../IconButton';
 import Text from '../Text';
@@ -27,12 +28,10 @@ export default function Composer({ draft, onSend }) {
       )}
       <View style={styles.row}>
         <InputBox isFocused={isFocused} isInvalid={Boolean(error)} style={styles.box}>
-          <TextInput
+          <BareTextInput
             multiline
             aria-label="Message"
             placeholder="Message"
-            placeholderTextColor={COLORS.placeholder}
-            maxFontSizeMultiplier={2}
             value={text}
             onChangeText={changeText}
             onFocus={() => setIsFocused(true)}
@@ -54,18 +53,11 @@ export default function Composer({ draft, onSend }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  box: { flex: 1, borderRadius: RADII.sheet },
+  box: { flex: 1, paddingVertical: SPACING.xs, borderRadius: RADII.sheet },
   input: {
-    flex: 1,
-    minWidth: 0,
-    maxHeight: TYPOGRAPHY.body.lineHeight * MAX_VISIBLE_LINE_COUNT + SPACING.md * 2,
-    paddingHorizontal: 0,
-    paddingVertical: SPACING.md,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: COLORS.text,
-    // InputBox draws the focus ring.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    minHeight: 0,
+    maxHeight: TYPOGRAPHY.body.lineHeight * MAX_VISIBLE_LINE_COUNT + SPACING.sm * 2,
+    paddingVertical: SPACING.sm,
   },
   sendButton: { width: SIZES.control, height: SIZES.control },
 });

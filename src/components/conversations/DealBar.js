@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useActionGate } from '../../hooks/useActionGate';
 import { useDealStatusChange } from '../../hooks/useConversationActions';
+import { useIsOnline } from '../../store/connectivityStore';
 import { COLORS, SIZES, SPACING } from '../../theme';
 import { describeDealAction, describeDealState } from '../../utils/dealText';
 import ActionMenuSheet from '../ActionMenuSheet';
@@ -12,6 +13,7 @@ import DealProgress from './DealProgress';
 
 export default function DealBar({ conversation }) {
   const { blockedReason } = useActionGate();
+  const isOnline = useIsOnline();
   const { changeDealStatus, isChanging } = useDealStatusChange(conversation);
   // With the keyboard open, a small phone needs the height for messages.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -30,7 +32,7 @@ export default function DealBar({ conversation }) {
       {hasActions && !isKeyboardVisible && (
         <View style={styles.nextStep}>
           <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.explanation}>
-            {describeDealState(conversation)}
+            {isOnline ? describeDealState(conversation) : 'Reconnect to update the deal.'}
           </Text>
           <Button
             compact

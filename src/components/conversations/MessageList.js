@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../theme';
 import Button from '../Button';
@@ -11,6 +11,8 @@ const ANCHORING = {
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 };
+
+const END_TOLERANCE = SPACING.xxl;
 
 const getRowKey = (row) => row.key;
 const getRowType = (row) => row.type;
@@ -27,6 +29,8 @@ export default function MessageList({
   onScrolledUpChange,
   onFlag,
 }) {
+  const isAtEndRef = useRef(true);
+
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => <TimelineRow {...row} onFlag={onFlag} />,
     [onFlag],
@@ -34,7 +38,15 @@ export default function MessageList({
 
   const handleScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEndRef.current = distanceToEnd <= END_TOLERANCE;
     onScrolledUpChange(distanceToEnd > layoutMeasurement.height);
+  };
+
+  const scrollToEnd = () => ref.current?.scrollToEnd({ animated: false });
+
+  // The keyboard, a growing input and a banner shrink the list, and FlashList keeps its top in place.
+  const handleLayout = () => {
+    if (isAtEndRef.current) scrollToEnd();
   };
 
   // The header keeps its height in every state, because a change would shift the messages.
@@ -54,7 +66,7 @@ export default function MessageList({
   );
 
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={handleLayout}>
       <FlashList
         ref={ref}
         role="log"
@@ -77,7 +89,7 @@ export default function MessageList({
           icon="chevron-double-down"
           label="Go to the latest message"
           badgeCount={unreadCount}
-          onPress={() => ref.current.scrollToEnd({ animated: false })}
+          onPress={scrollToEnd}
           style={styles.endButton}
         />
       )}

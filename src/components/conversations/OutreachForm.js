@@ -1,5 +1,6 @@
 import { useOutreachForm } from '../../hooks/useOutreach';
 import { formatCount } from '../../utils/formatters';
+import { hasSeveralOwners } from '../../utils/outreach';
 import Banner from '../Banner';
 import FormScreen from '../forms/FormScreen';
 import OutreachRecipient from './OutreachRecipient';
@@ -28,7 +29,11 @@ export default function OutreachForm({
     >
       <Banner
         icon="shield-lock-outline"
-        message="Each owner gets a private chat. None of them learns about the others."
+        message={
+          hasSeveralOwners(recipients)
+            ? 'Each barn gets a private chat. No owner learns about the other owners.'
+            : 'You are writing to one owner, in a private chat for each barn.'
+        }
       />
       {ownCount > 0 && (
         <Banner

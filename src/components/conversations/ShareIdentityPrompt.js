@@ -14,7 +14,7 @@ export default function ShareIdentityPrompt({ conversation }) {
   return (
     <View style={styles.prompt}>
       <Text variant="caption" align="center">
-        They know you only as {profile?.pseudonym}.
+        {blockedReason ?? `They know you only as ${profile?.pseudonym}.`}
       </Text>
       <Button
         compact

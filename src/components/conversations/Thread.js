@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMessageHistory } from '../../hooks/useMessageHistory';
 import { useUnsentMessages } from '../../hooks/useOutbox';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
+import { useIsOnline } from '../../store/connectivityStore';
 import { useUserId } from '../../store/sessionStore';
 import { SPACING } from '../../theme';
 import { buildTimeline } from '../../utils/timeline';
@@ -12,6 +13,7 @@ import FlagSheet from '../moderation/FlagSheet';
 import Screen from '../Screen';
 import ChatHeader from './ChatHeader';
 import DealBar from './DealBar';
+import HistoryErrorBanner from './HistoryErrorBanner';
 import MessageList from './MessageList';
 import MessageSkeleton from './MessageSkeleton';
 import ThreadFooter from './ThreadFooter';
@@ -21,7 +23,8 @@ const OFFLINE_MESSAGE = "You're offline. Messages send when you reconnect.";
 export default function Thread({ conversation }) {
   const insets = useSafeAreaInsets();
   const userId = useUserId();
-  const { history, hasOlder, isLoadingOlder, loadOlder } = useMessageHistory(conversation);
+  const isOnline = useIsOnline();
+  const { query, history, hasOlder, isLoadingOlder, loadOlder } = useMessageHistory(conversation);
   const unsentMessages = useUnsentMessages(conversation.id);
   const listRef = useRef(null);
   const [flagTarget, setFlagTarget] = useState(null);
@@ -65,6 +68,13 @@ export default function Thread({ conversation }) {
         footer={<ThreadFooter conversation={conversation} onSend={handleSend} />}
         offlineMessage={conversation.readOnlyReason ? undefined : OFFLINE_MESSAGE}
       >
+        {query.error && isOnline && (
+          <HistoryErrorBanner
+            error={query.error}
+            isRetrying={query.isFetching}
+            onRetry={query.refetch}
+          />
+        )}
         {rows ? (
           <MessageList
             ref={listRef}

@@ -7,7 +7,7 @@ import Text from '../Text';
 import Bubble from './Bubble';
 
 /** An outbox entry: pending, or refused by the server. */
-export default function UnsentMessage({ entry: { clientId, text, error } }) {
+export default function UnsentMessage({ entry: { clientId, text, error }, canRetry }) {
   const { retryMessage, discardMessage } = useFailedMessageActions(clientId);
 
   if (!error) {
@@ -30,7 +30,9 @@ export default function UnsentMessage({ entry: { clientId, text, error } }) {
       </Text>
       <View style={styles.actions}>
         <Button compact variant="neutral" label="Discard" onPress={discardMessage} />
-        <Button compact variant="tinted" icon="refresh" label="Retry" onPress={retryMessage} />
+        {canRetry && (
+          <Button compact variant="tinted" icon="refresh" label="Retry" onPress={retryMessage} />
+        )}
       </View>
     </View>
   );
