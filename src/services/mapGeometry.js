@@ -62,13 +62,16 @@ export function getFittedRegion(area, size, insets = NO_INSETS) {
  * @returns {import('./interfaces').MapViewport}
  */
 export function getViewport({ latitude, longitude, latitudeDelta, longitudeDelta }, width) {
+  // Android reports east minus west, which is negative when the view crosses the antimeridian.
+  const longitudeSpan = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+
   return {
     bounds: {
       north: Math.min(latitude + latitudeDelta / 2, 90),
       south: Math.max(latitude - latitudeDelta / 2, -90),
-      east: Math.min(longitude + longitudeDelta / 2, 180),
-      west: Math.max(longitude - longitudeDelta / 2, -180),
+      east: Math.min(longitude + longitudeSpan / 2, 180),
+      west: Math.max(longitude - longitudeSpan / 2, -180),
     },
-    zoom: Math.log2((360 * width) / (TILE_SIZE * longitudeDelta)),
+    zoom: Math.log2((360 * width) / (TILE_SIZE * longitudeSpan)),
   };
 }

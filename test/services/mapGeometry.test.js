@@ -27,6 +27,12 @@ describe('getViewport', () => {
   it('clamps the bounds to valid coordinates', () => {
     expect(getViewport(WORLD, 256).bounds).toEqual({ north: 90, south: -45, east: 85, west: -180 });
   });
+
+  it('reads a negative longitudeDelta as a view across the antimeridian', () => {
+    const region = { latitude: 50, longitude: -160, latitudeDelta: 40, longitudeDelta: -270 };
+
+    expect(getViewport(region, 256)).toMatchObject({ bounds: { west: -180, east: -115 }, zoom: 2 });
+  });
 });
 
 describe('getOutline', () => {

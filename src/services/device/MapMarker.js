@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -30,7 +31,8 @@ export default function MapMarker({ marker }) {
       accessibilityLabel={marker.accessibilityLabel}
       onPress={() => marker.onPress()}
     >
-      {marker.content}
+      {/* Android sizes the bitmap from the first native child, so it must not be flattened away. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }
