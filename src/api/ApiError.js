@@ -13,12 +13,17 @@ export class ApiError extends Error {
   }
 }
 
+function isTimeout({ code, config, response }) {
+  if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') return true;
+  // React Native on Android reports an expired timeout as a plain network error.
+  return !response && Date.now() - config.sentAt >= config.timeout;
+}
+
 /** @param {import('axios').AxiosError} axiosError */
-export function createApiError({ code, message, response }) {
+export function createApiError(axiosError) {
+  const { message, response } = axiosError;
   if (response?.data?.error?.code) return new ApiError(response.data.error, response.status);
-  if (code === 'ECONNABORTED' || code === 'ETIMEDOUT') {
-    return new ApiError({ code: 'timeout', message });
-  }
+  if (isTimeout(axiosError)) return new ApiError({ code: 'timeout', message });
   // A gateway status without an error body comes from a reverse proxy that cannot reach the server.
   if (!response || GATEWAY_STATUSES.includes(response.status)) {
     return new ApiError({ code: 'network_unavailable', message });

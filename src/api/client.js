@@ -81,6 +81,7 @@ function recordConnectivity(error, config) {
 function handleRequest(config) {
   const session = getSession();
   config.baseURL = `${getServices().apiUrl}/api/v1`;
+  config.sentAt = Date.now();
   if (session && !config.isPublic) {
     config.userId = session.userId;
     config.headers.Authorization = `Bearer ${session.accessToken}`;

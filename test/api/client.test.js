@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { apiClient } from '../../src/api/client';
 import { setServices } from '../../src/services/serviceRegistry';
 import { setIsOnline, useConnectivityStore } from '../../src/store/connectivityStore';
@@ -136,6 +137,20 @@ describe('connectivity', () => {
     await expect(apiClient.get('/blocks')).rejects.toMatchObject({ code: 'timeout' });
 
     expect(isOnline()).toBe(true);
+  });
+
+  it('reports a network error that arrives at the timeout as a timeout, as Android needs', async () => {
+    const dateNowSpy = jest.spyOn(Date, 'now').mockReturnValue(0);
+    mockApi.onGet('/health').reply(200, { status: 'ok' });
+    mockApi.onGet('/blocks').reply((config) => {
+      dateNowSpy.mockReturnValue(config.timeout);
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    });
+
+    const error = await apiClient.get('/blocks').catch((rejection) => rejection);
+    dateNowSpy.mockRestore();
+
+    expect(error.code).toBe('timeout');
   });
 
   it("overrides NetInfo's offline state with a successful request", async () => {
