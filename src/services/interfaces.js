@@ -99,8 +99,8 @@
  * @property {string} url The route that the notification opens, such as `/conversations/abc`.
  *
  * @typedef {object} Push
- * @property {() => Promise<string | null>} register Asks for permission and resolves to the device
- *   token, or to null when permission is refused or the device has no token.
+ * @property {() => Promise<string | null>} register Asks for permission once a launch. Resolves to the
+ *   device token, or to null when permission is refused or the device has no token.
  * @property {(message: PushMessage) => Promise<void>} showMessage Shows a local notification, which
  *   replaces an earlier one with the same `url`. Does nothing without permission.
  * @property {(listener: (message: PushMessage) => void) => () => void} onMessage Calls `listener`

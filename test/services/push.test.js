@@ -55,8 +55,18 @@ describe('push.register', () => {
 
   it('returns null when permission is refused', async () => {
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
 
     expect(await createPush().register()).toBeNull();
+  });
+
+  it('asks for permission only on the first of two calls', async () => {
+    const push = createPush();
+
+    await push.register();
+    await push.register();
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   it('returns null when the build cannot get a token', async () => {

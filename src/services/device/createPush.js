@@ -1,9 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import once from 'lodash/once';
 import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'default';
 
-async function register() {
+async function requestPermission() {
   // Android 13 shows the permission prompt only after the app has a channel.
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -12,7 +13,11 @@ async function register() {
     });
   }
 
-  const permission = await Notifications.requestPermissionsAsync();
+  await Notifications.requestPermissionsAsync();
+}
+
+async function getDeviceToken() {
+  const permission = await Notifications.getPermissionsAsync();
   if (!permission.granted) return null;
 
   try {
@@ -64,6 +69,14 @@ export function createPush() {
       shouldSetBadge: false,
     }),
   });
+
+  // The app registers again on each reconnect, and Android would repeat a refused prompt.
+  const requestPermissionOnce = once(requestPermission);
+
+  async function register() {
+    await requestPermissionOnce();
+    return getDeviceToken();
+  }
 
   return { register, showMessage, onMessage };
 }
