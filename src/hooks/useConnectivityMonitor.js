@@ -7,6 +7,9 @@ import { setIsOnline, useIsOnline } from '../store/connectivityStore';
 
 export const PROBE_INTERVAL_MS = 3000;
 
+// Only `isConnected` is read. By default, NetInfo on iOS also polls a Google address.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Follows NetInfo and the app's foreground state, and polls the server while it is unreachable. */
 export function useConnectivityMonitor() {
   const isOnline = useIsOnline();
