@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import DateSheet from '../../src/services/DateSheet';
+import DateSheet from '../../src/components/DateSheet';
 import { getInitialDate } from '../../src/services/getInitialDate';
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../src/theme';
 

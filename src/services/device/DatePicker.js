@@ -1,14 +1,12 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 
+import { parseCalendarDate, toCalendarDate } from '../../utils/dates';
 import { getInitialDate } from '../getInitialDate';
 import AndroidDateDialog from './AndroidDateDialog';
 import IosDateDialog from './IosDateDialog';
 
-// Unlike `new Date(text)`, parseISO reads a date without a time as local midnight, not UTC.
 function parseOptionalDate(date) {
-  return date ? parseISO(date) : undefined;
+  return date ? parseCalendarDate(date) : undefined;
 }
 
 /** @param {import('../interfaces').DatePickerProps} props */
@@ -28,10 +26,10 @@ export default function DatePicker({
   return (
     <DateDialog
       title={title}
-      initialDate={parseISO(getInitialDate({ value, minimumDate, maximumDate }))}
+      initialDate={parseCalendarDate(getInitialDate({ value, minimumDate, maximumDate }))}
       minimumDate={parseOptionalDate(minimumDate)}
       maximumDate={parseOptionalDate(maximumDate)}
-      onConfirm={(date) => onConfirm(formatISO(date, { representation: 'date' }))}
+      onConfirm={(date) => onConfirm(toCalendarDate(date))}
       onCancel={onCancel}
     />
   );

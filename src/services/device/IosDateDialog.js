@@ -2,8 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import DateSheet from '../../components/DateSheet';
 import { COLORS } from '../../theme';
-import DateSheet from '../DateSheet';
 
 /** The iOS calendar is an inline view with no buttons, so it is shown in a sheet that has them. */
 export default function IosDateDialog({

@@ -1,10 +1,9 @@
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import Button from '../components/Button';
-import ButtonRow from '../components/ButtonRow';
-import Text from '../components/Text';
 import { COLORS, RADII, SPACING } from '../theme';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Text from './Text';
 
 /** The frame of a date picker. It is a native modal, so that it can open above a bottom sheet. */
 export default function DateSheet({ title, children, onConfirm, onCancel }) {
