@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useOpenSheetRegistration } from '../store/overlayStore';
@@ -12,7 +12,14 @@ import SheetPanel from './SheetPanel';
  */
 export default function Sheet({ visible, ...panelProps }) {
   const isFocused = useIsFocused();
-  if (!visible || !isFocused) return null;
+  const isOpen = visible && isFocused;
+
+  // Otherwise the field behind the sheet keeps the focus, and its keyboard takes the sheet's space.
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
 
   return (
     <Portal>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '../store/toastStore';
 import { COLORS, RADII, SHADOWS, SPACING, TONES } from '../theme';
@@ -15,7 +16,7 @@ const APPEARANCE_BY_TYPE = {
 // Clears the tab bar, an action bar and the chat input.
 const BOTTOM_OFFSET = 88;
 
-/** Renders the latest `showToast` call. Mounted once, by the root layout. */
+/** Renders the latest `showToast` call, above the keyboard. Mounted once, by the root layout. */
 export default function Toast() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -31,26 +32,28 @@ export default function Toast() {
   const { icon, color } = APPEARANCE_BY_TYPE[toast.type];
 
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Icon name={icon} color={color} />
-      <Text color={COLORS.onPrimary} style={styles.message}>
-        {toast.message}
-      </Text>
-    </View>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <View role="status" style={styles.toast}>
+        <Icon name={icon} color={color} />
+        <Text color={COLORS.onPrimary} style={styles.message}>
+          {toast.message}
+        </Text>
+      </View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     flexDirection: 'row',
     gap: SPACING.sm,
     padding: SPACING.md + 2,
     borderRadius: RADII.control,
     backgroundColor: COLORS.text,
-    pointerEvents: 'none',
     ...SHADOWS.floating,
   },
   message: { flex: 1 },

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +12,8 @@ import { FieldContext } from './FieldContext';
 import SubmitActions from './SubmitActions';
 import { useFieldScroll } from './useFieldScroll';
 
-// Keeps the focused field and its error above the action bar, which rides on the keyboard.
-const FOCUSED_FIELD_OFFSET = 124;
+// The space between the caret and the action bar, for the rest of the field and its error.
+const CARET_CLEARANCE = 48;
 
 /**
  * A whole editor route for a `useDraftForm` result. It is disabled offline and, unless
@@ -35,10 +36,15 @@ export default function FormScreen({
   const insets = useSafeAreaInsets();
   const { blockedReason } = useActionGate({ requiresVerification });
   const { scrollRef, contentRef } = useFieldScroll(form);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerInset = Math.max(insets.bottom - SPACING.md, 0);
   useDiscardConfirmation(form);
 
   const footer = (
-    <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - SPACING.md, 0) }}>
+    <KeyboardStickyView
+      offset={{ opened: footerInset }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
       <ActionBar>
         <SubmitActions
           form={form}
@@ -59,7 +65,7 @@ export default function FormScreen({
     >
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={FOCUSED_FIELD_OFFSET}
+        bottomOffset={footerHeight - footerInset + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
       >
