@@ -14,7 +14,13 @@ export default function MenuRow({
   onPress,
 }) {
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={description}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {icon && <Icon name={icon} color={destructive ? COLORS.dangerText : COLORS.textSecondary} />}
       <View style={styles.texts}>
         <Text variant="strong" color={destructive ? COLORS.dangerText : COLORS.text}>

@@ -91,5 +91,11 @@ const styles = StyleSheet.create({
   },
   summary: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md },
   value: { flex: 1, paddingVertical: SPACING.xs },
-  invisiblePicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  invisiblePicker: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

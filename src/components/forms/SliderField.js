@@ -21,7 +21,9 @@ export default function SliderField({
   return (
     <Field {...{ form, name, label, hint, error, summary }} style={styles.field}>
       <Slider
-        aria-label={label}
+        // The native slider is not a View, so it does not translate `aria-*` props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: summary }}
         aria-valuemin={minimum}
         aria-valuemax={maximum}
         aria-valuenow={value}
