@@ -15,6 +15,7 @@ export default function TextField({
   hint,
   prefix,
   suffix,
+  suffixLineCount = 2,
   error: externalError,
   multiline = false,
   style,
@@ -53,7 +54,13 @@ export default function TextField({
           {...inputProps}
         />
         {suffix ? (
-          <Text variant="caption" numberOfLines={2} align="right" style={styles.suffix}>
+          <Text
+            variant="caption"
+            numberOfLines={suffixLineCount}
+            ellipsizeMode="middle"
+            align="right"
+            style={styles.suffix}
+          >
             {suffix}
           </Text>
         ) : null}
@@ -75,5 +82,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
-  suffix: { maxWidth: '60%' },
+  suffix: { maxWidth: '66%' },
 });

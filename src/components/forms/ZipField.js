@@ -16,6 +16,7 @@ export default function ZipField({ form, name, ...textFieldProps }) {
       autoComplete="postal-code"
       placeholder="5 digits"
       suffix={zipCode && formatTown(zipCode)}
+      suffixLineCount={1}
       error={zipCode === null ? getErrorMessage({ code: 'zip_not_found' }) : undefined}
       {...textFieldProps}
     />
