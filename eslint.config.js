@@ -8,6 +8,31 @@ const DEVICE_IMPORTS = {
   message: 'Only entry points import device services; call useServices() instead.',
 };
 
+/** Forbids the files of `target` to import from `sources`. Every layer may read the contract. */
+function restrictImports(target, sources) {
+  return sources.map((source) => ({
+    target,
+    from: source,
+    except: source === 'src/api' ? ['contract.json'] : [],
+    message: 'Imports run one way: app, components, hooks, api, store, utils.',
+  }));
+}
+
+const LAYER_ZONES = [
+  ...restrictImports('src', ['app']),
+  ...restrictImports('src/components', ['src/api']),
+  ...restrictImports('src/hooks', ['src/components']),
+  ...restrictImports('src/api', ['src/components', 'src/hooks']),
+  ...restrictImports('src/store', ['src/components', 'src/hooks', 'src/api']),
+  ...restrictImports('src/utils', [
+    'src/components',
+    'src/hooks',
+    'src/api',
+    'src/store',
+    'src/services',
+  ]),
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/dist-*/', '**/.expo/', 'playwright-report/', '**/*.d.ts']),
   expoConfig,
@@ -26,14 +51,18 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**', 'src/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, DEVICE_IMPORTS] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, DEVICE_IMPORTS] }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYER_ZONES }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
   },
   {
     files: ['index.js', 'server/src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
   },
   {
-    files: ['server/**', 'scripts/**', 'e2e/**', '**/*.config.js'],
+    files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },
     // These rules assume React and Metro. Playwright's fixtures call a function named `use`.
     rules: {

@@ -1,4 +1,4 @@
-export const SAMPLE_OFFERS = [
+const SAMPLE_OFFERS = [
   {
     id: 'supporter-monthly',
     title: 'Monthly supporter',

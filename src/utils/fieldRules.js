@@ -30,7 +30,7 @@ function createRangeRule(parse, formatLimit, { minimum, maximum, ...options }) {
 }
 
 /** Counts code points, as the server does, so that an emoji is not two characters. */
-export function countCharacters(text) {
+function countCharacters(text) {
   return [...text].length;
 }
 
