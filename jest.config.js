@@ -12,6 +12,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  // The first test of a file also pays for transforming the routes that it renders.
+  // A test renders whole routes, which is slow on a busy machine.
   testTimeout: 60_000,
 };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, userEvent } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { setServices } from '../../src/services/serviceRegistry';
 import { useConfirmationStore } from '../../src/store/confirmationStore';
@@ -9,6 +9,13 @@ import { hideToast } from '../../src/store/toastStore';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { buildProfile, buildTokens } from './fixtures';
 import { mockApi } from './mockApi';
+
+const APP_DIRECTORY = './app';
+
+// The router loads a route on first render. Loading them here, where no timeout runs, keeps Babel's
+// work on a cold cache out of the first test.
+const routeContext = getMockContext(APP_DIRECTORY);
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 beforeEach(async () => {
   hideToast();
@@ -54,7 +61,7 @@ export async function renderApp(
   }
 
   const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
-  renderRouter({ appDir: './app', overrides: routes }, { initialUrl: url, wrapper });
+  renderRouter({ appDir: APP_DIRECTORY, overrides: routes }, { initialUrl: url, wrapper });
   // The first step restores the session; the second delivers the profile and the screen's queries.
   await advanceTime(10);
   await advanceTime(10);
