@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { SPACING } from '../theme';
+import { hasVisibleData } from '../utils/hasVisibleData';
 import Button from './Button';
 import ListSkeleton from './ListSkeleton';
 import QueryState from './QueryState';
@@ -40,7 +41,7 @@ export default function PagedList({
 
   return (
     <FlashList
-      data={items ?? []}
+      data={hasVisibleData(query) ? items : []}
       keyExtractor={getItemId}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

@@ -1,8 +1,6 @@
+import { hasVisibleData } from '../utils/hasVisibleData';
 import DetailSkeleton from './DetailSkeleton';
 import ErrorState from './ErrorState';
-
-// Cached data outlives a failed refetch, unless the server has withdrawn access to it.
-const ACCESS_ERROR_CODES = ['not_found', 'forbidden', 'verification_required'];
 
 /**
  * Renders `children(data)` once `query` has data, and its loading, error or offline state before.
@@ -15,8 +13,7 @@ export default function QueryState({
   renderFrame = (content) => content,
   children,
 }) {
-  const isAccessDenied = ACCESS_ERROR_CODES.includes(query.error?.code);
-  if (children && query.data !== undefined && !isAccessDenied) return children(query.data);
+  if (children && hasVisibleData(query)) return children(query.data);
   return renderFrame(
     query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton,
   );

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { invalidateResources } from '../../src/api/queryClient';
 import Text from '../../src/components/Text';
 import { buildError, buildMember, buildPage } from '../support/fixtures';
 import { mockApi } from '../support/mockApi';
@@ -32,6 +33,18 @@ describe('PagedList', () => {
     await renderApp(LIST_URL);
 
     expect(await screen.findByText('Awaiting verification')).toBeOnTheScreen();
+  });
+
+  it('hides the cached rows once the server withdraws access', async () => {
+    mockApi.onGet('/blocks').reply(200, buildPage([buildMember()]));
+    await renderApp(LIST_URL);
+    await screen.findByText('Prairie Ridge');
+    mockApi.onGet('/blocks').reply(403, buildError('verification_required'));
+
+    act(() => invalidateResources('blocks'));
+
+    expect(await screen.findByText('Awaiting verification')).toBeOnTheScreen();
+    expect(screen.queryByText('Prairie Ridge')).not.toBeOnTheScreen();
   });
 
   it('continues with nextCursor at the end of the list', async () => {
