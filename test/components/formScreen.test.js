@@ -4,6 +4,7 @@ import { apiClient, withIdempotencyKey } from '../../src/api/client';
 import DateField from '../../src/components/forms/DateField';
 import FormScreen from '../../src/components/forms/FormScreen';
 import IntegerField from '../../src/components/forms/IntegerField';
+import MoneyField from '../../src/components/forms/MoneyField';
 import ZipField from '../../src/components/forms/ZipField';
 import { useDraftForm } from '../../src/hooks/useDraftForm';
 import { createIntegerRule, createZipRule } from '../../src/utils/fieldRules';
@@ -22,6 +23,7 @@ function SampleForm() {
   return (
     <FormScreen form={form} title="Sample" submitLabel="Save">
       <IntegerField form={form} name="headCount" label="Head count" />
+      <MoneyField form={form} name="rate" label="Rate" />
       <ZipField form={form} name="zip" label="ZIP" />
       <DateField clearable form={form} name="startDate" label="Pigs in" />
     </FormScreen>
@@ -69,6 +71,15 @@ describe('fields', () => {
 
     expect(screen.getByRole('alert', { name: 'Enter one number, not a range' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Head count')).toHaveDisplayValue('2400-2500');
+  });
+
+  it('hides the dollar prefix when the text has its own', async () => {
+    const user = await renderForm();
+    expect(screen.getByText('$')).toBeOnTheScreen();
+
+    await user.paste(screen.getByLabelText('Rate'), '$250');
+
+    expect(screen.queryByText('$')).not.toBeOnTheScreen();
   });
 
   it('shows the town of a known ZIP code', async () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { COLORS, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { COLORS, SPACING } from '../../theme';
 import Text from '../Text';
+import BareTextInput from './BareTextInput';
 import Field from './Field';
 import InputBox from './InputBox';
 import { useField } from './useField';
@@ -25,6 +26,8 @@ export default function TextField({
   const field = useField(form, name);
   const [isFocused, setIsFocused] = useState(false);
   const error = field.error ?? externalError;
+  const text = String(field.value ?? '');
+  const isPrefixVisible = Boolean(prefix) && !text.trimStart().startsWith(prefix);
 
   const handleFocus = () => {
     setIsFocused(true);
@@ -39,18 +42,16 @@ export default function TextField({
   return (
     <Field {...{ form, name, label, optional, hint, error, style }}>
       <InputBox isFocused={isFocused} isInvalid={Boolean(error)} isDisabled={field.isDisabled}>
-        {prefix ? <Text color={COLORS.textSecondary}>{prefix}</Text> : null}
-        <TextInput
+        {isPrefixVisible && <Text color={COLORS.textSecondary}>{prefix}</Text>}
+        <BareTextInput
           aria-label={label}
-          value={String(field.value ?? '')}
+          value={text}
           onChangeText={field.onChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
           readOnly={field.isDisabled}
           multiline={multiline}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={COLORS.placeholder}
-          style={[styles.input, multiline && styles.multiline, inputStyle]}
+          style={[multiline && styles.multiline, inputStyle]}
           {...inputProps}
         />
         {suffix ? (
@@ -70,17 +71,6 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.control - 2,
-    padding: 0,
-    fontSize: TYPOGRAPHY.body.fontSize,
-    color: COLORS.text,
-    // InputBox draws the focus ring.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
   multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   suffix: { maxWidth: '66%' },
 });
