@@ -1,9 +1,10 @@
-import { isMatch } from 'date-fns/isMatch';
+import { isValid } from 'date-fns/isValid';
 import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import contract from '../api/contract.json';
+import { parseCalendarDate } from './dates';
 
 /**
  * @typedef {object} SearchCriteria The query of GET /matches.
@@ -40,7 +41,7 @@ function parseIntegerParam(param, { minimum, maximum, default: defaultValue = nu
 }
 
 function parseDateParam(param) {
-  return /^\d{4}-\d{2}-\d{2}$/.test(param) && isMatch(param, 'yyyy-MM-dd') ? param : null;
+  return /^\d{4}-\d{2}-\d{2}$/.test(param) && isValid(parseCalendarDate(param)) ? param : null;
 }
 
 // A list arrives as one comma-separated value or as a repeated key, and String() joins the latter.
