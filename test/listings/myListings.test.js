@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildError, buildPage, buildProfile, buildWantedPost } from '../support/fixtures';
-import { pressButton } from '../support/interactions';
+import { chooseDate, fillFields, pressButton } from '../support/interactions';
 import { disconnectServer, getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import { buildOwnFacility, buildOwnWantedPost, mockOwnListings } from './support';
+import { buildOwnFacility, buildOwnWantedPost, getDateFromToday, mockOwnListings } from './support';
 
 const ONE_OF_EACH = { facilities: [buildOwnFacility()], wantedPosts: [buildOwnWantedPost()] };
 
@@ -43,6 +43,22 @@ describe('My listings', () => {
     await user.press(await screen.findByRole('radio', { name: 'Barns (1)' }));
 
     expect(getRowSwitchLabels()).toEqual(['Show Home north']);
+  });
+
+  it('shows a new barn although the list was filtered to Wanted posts', async () => {
+    mockOwnListings(ONE_OF_EACH);
+    mockApi.onPost('/facilities').reply(201, buildOwnFacility());
+    const { user } = await renderApp('/listings');
+    await user.press(await screen.findByRole('radio', { name: 'Wanted (1)' }));
+    await pressButton(user, 'New');
+    await pressButton(user, 'List a barn');
+    await fillFields(user, { 'Barn name': 'Home north', Capacity: '2,400' });
+    await chooseDate(user, /^Available from/, getDateFromToday(30));
+    await user.press(screen.getByRole('radio', { name: 'Finisher' }));
+
+    await pressButton(user, 'List barn');
+
+    expect(await screen.findByRole('switch', { name: 'Show Home north' })).toBeOnTheScreen();
   });
 
   it('loads every page of barns before the Wanted posts', async () => {

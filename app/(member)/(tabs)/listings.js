@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import OwnFacilityRow from '../../../src/components/facilities/OwnFacilityRow';
 import ListingsEmptyState from '../../../src/components/listings/ListingsEmptyState';
 import ListingsOverview from '../../../src/components/listings/ListingsOverview';
@@ -10,12 +10,18 @@ import OwnWantedPostRow from '../../../src/components/wanted-posts/OwnWantedPost
 import { useIsVerifiedOwner, useWantedFitCounts } from '../../../src/hooks/useFits';
 import { useListingSummary, useOwnListings } from '../../../src/hooks/useOwnListings';
 import { useProfile } from '../../../src/hooks/useProfile';
+import { LISTING_TYPES } from '../../../src/utils/listings';
 
 const LISTING_ORDER_BY_ROLE = { owner: ['facility', 'wanted'], producer: ['wanted', 'facility'] };
 
+/** The `listingType` route param filters the list. */
 export default function ListingsScreen() {
+  const router = useRouter();
+  const params = useLocalSearchParams();
   const { activeRole } = useProfile();
-  const [filter, setFilter] = useState('all');
+  const filter = Object.keys(LISTING_TYPES).includes(params.listingType)
+    ? params.listingType
+    : 'all';
   const listingTypes = filter === 'all' ? LISTING_ORDER_BY_ROLE[activeRole] : [filter];
   const query = useOwnListings(listingTypes);
   const { data: summary, refetch: refetchSummary } = useListingSummary();
@@ -48,7 +54,7 @@ export default function ListingsScreen() {
               summary={summary}
               fitCounts={fitCounts}
               filter={filter}
-              onFilterChange={setFilter}
+              onFilterChange={(listingType) => router.setParams({ listingType })}
             />
           )
         }

@@ -25,13 +25,14 @@ function formatWindow({ availableFrom, availableUntil }, today) {
 }
 
 // The two spacers center the label over the span, and keep it inside the card at either end.
+// Their factors are percentages, because factors that total less than 1 leave space unfilled.
 function SpanLabel({ span }) {
-  const middle = (span.start + span.end) / 2;
+  const middlePercent = (100 * (span.start + span.end)) / 2;
   return (
     <View style={styles.spanLabel}>
-      <View style={{ flex: Math.max(middle - 0.1, 0) }} />
+      <View style={{ flex: Math.max(middlePercent - 10, 0) }} />
       <Text variant="label">Your dates</Text>
-      <View style={{ flex: Math.max(0.9 - middle, 0) }} />
+      <View style={{ flex: Math.max(90 - middlePercent, 0) }} />
     </View>
   );
 }

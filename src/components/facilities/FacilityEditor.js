@@ -20,7 +20,8 @@ export default function FacilityEditor({ facility, prefill }) {
 
   const handleCreated = ({ label }) => {
     showToast(`${label} is listed`);
-    router.dismissTo('/listings');
+    // The list may be filtered to Wanted posts, or show them first.
+    router.dismissTo('/listings?listingType=facility');
   };
 
   const form = useListingForm({

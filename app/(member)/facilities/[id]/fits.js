@@ -16,7 +16,7 @@ export default function WantedFitsScreen() {
   const query = useWantedFits(id);
   const openEditor = useOpenEditor('facility', id);
   const subtitle =
-    facility && joinDetails(facility.label, `${formatNumber(facility.capacityHead)} head`);
+    facility && joinDetails(`${formatNumber(facility.capacityHead)} head`, facility.label);
 
   return (
     <Screen header={<BackHeader title="Wanted fits" subtitle={subtitle} />}>
