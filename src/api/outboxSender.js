@@ -9,6 +9,7 @@ import {
 } from '../store/outboxStore';
 import { ApiError } from './ApiError';
 import { storeMessage } from './conversationCache';
+import { invalidateResources } from './queryClient';
 import { emitEvent, reconnectSocket } from './socket';
 
 export const MIN_RETRY_DELAY_MS = 3000;
@@ -30,6 +31,8 @@ async function sendEntry(socket, userId, { conversationId, clientId, text }) {
     storeMessage(message);
   } catch (error) {
     if (TRANSIENT_ERROR_CODES.includes(error.code)) throw error;
+    // A refusal means that the thread or the account changed without an event reaching this phone.
+    invalidateResources('conversations', 'profile');
     await setOutboxEntryError(userId, clientId, { code: error.code });
     return;
   }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
  * `socket` is the connected socket, and null while it is down. `openConversationId` is the thread
  * that the user is looking at, and null on other screens and in the background.
  */
-export const useRealtimeStore = create(() => ({ socket: null, openConversationId: null }));
+const useRealtimeStore = create(() => ({ socket: null, openConversationId: null }));
 
 export function useConnectedSocket() {
   return useRealtimeStore((state) => state.socket);

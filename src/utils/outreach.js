@@ -23,7 +23,7 @@ function formatStay({ startDate, endDate }) {
 }
 
 /** Names this barn's share only, so that its owner learns nothing of the other threads. */
-export function createFirstMessage({ capacityHead, barnType }, headCount, dates) {
+function createFirstMessage({ capacityHead, barnType }, headCount, dates) {
   const request = `I'm looking for space for ${formatNumber(headCount)} head${formatStay(dates)}.`;
   return `${request} Would your ${formatBarnSize(capacityHead, barnType)} work?`;
 }

@@ -5,7 +5,7 @@ import { renderApp } from '../support/renderApp';
 import {
   buildConversation,
   buildNumberedMessage,
-  pressButton,
+  pressAndSettle,
   receiveMessage,
   renderChat,
   runAndSettle,
@@ -76,7 +76,7 @@ describe('Chats', () => {
     const { user } = await renderChatList({ conversation, isConnected: false });
     await runAndSettle(disconnectServer);
 
-    await pressButton(user, /^Prairie Ridge/);
+    await pressAndSettle(user, /^Prairie Ridge/);
 
     expect(screen.getByLabelText(/^Prairie Ridge: Message 7/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Load earlier messages' })).toBeOnTheScreen();

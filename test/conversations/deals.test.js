@@ -5,7 +5,7 @@ import {
   buildConversation,
   buildNumberedMessage,
   mockThread,
-  pressButton,
+  pressAndSettle,
   receiveEvent,
   renderChat,
   runAndSettle,
@@ -15,8 +15,8 @@ import {
 const DEAL_STATUS_URL = `${THREAD_URL}/deal-status`;
 
 async function chooseDealAction(user, label) {
-  await pressButton(user, 'Update deal');
-  await pressButton(user, label);
+  await pressAndSettle(user, 'Update deal');
+  await pressAndSettle(user, label);
 }
 
 function buildAnswerToWantedPost(dealStatus, facilityFields) {
@@ -29,7 +29,7 @@ describe('the deal bar', () => {
   it('offers only the allowed statuses', async () => {
     const { user } = await renderChat();
 
-    await pressButton(user, 'Update deal');
+    await pressAndSettle(user, 'Update deal');
 
     expect(screen.getByRole('button', { name: 'Mark Reserved' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Cancel deal' })).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('the deal bar', () => {
     const { user } = await renderChat();
 
     await chooseDealAction(user, 'Mark Reserved');
-    await pressButton(user, 'Mark Reserved');
+    await pressAndSettle(user, 'Mark Reserved');
 
     expect(screen.getByLabelText('Deal status: Reserved')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('the deal bar', () => {
     const conversation = buildConversation({ dealStatus: 'under_contract' });
     await receiveEvent(socket, 'status:change', { conversation });
 
-    await pressButton(user, 'Cancel deal');
+    await pressAndSettle(user, 'Cancel deal');
 
     expect(getRequests('put', DEAL_STATUS_URL)[0].body).toEqual({
       status: 'cancelled',
@@ -75,7 +75,7 @@ describe('the deal bar', () => {
     mockThread(buildConversation({ dealStatus: 'cancelled', allowedDealStatuses: [] }));
 
     await chooseDealAction(user, 'Mark Reserved');
-    await pressButton(user, 'Mark Reserved');
+    await pressAndSettle(user, 'Mark Reserved');
 
     expect(screen.getByText(/This deal is already Cancelled/)).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('the deal bar', () => {
     const conversation = buildConversation({ dealStatus: 'reserved', isAuthor: true });
     const { user } = await renderChat({ conversation });
 
-    await pressButton(user, 'Update deal');
+    await pressAndSettle(user, 'Update deal');
 
     expect(screen.getByRole('button', { name: 'Confirm reservation' })).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('an attached barn', () => {
     mockApi.onPatch('/facilities/facility-1').reply(200, buildFacility());
     const { user } = await renderChat({ conversation: buildAnswerToWantedPost('under_contract') });
 
-    await pressButton(user, 'Mark barn Under Contract');
+    await pressAndSettle(user, 'Mark barn Under Contract');
 
     expect(getRequests('patch', '/facilities/facility-1')[0].body).toEqual({
       status: 'under_contract',

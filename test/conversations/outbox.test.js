@@ -13,8 +13,8 @@ import {
   buildConversation,
   buildNumberedMessage,
   getSentPayloads,
-  pressButton,
-  receiveEvent,
+  mockThread,
+  pressAndSettle,
   receiveMessage,
   renderChat,
   runAndSettle,
@@ -102,7 +102,7 @@ describe('sending', () => {
     await runAndSettle();
     AsyncStorage.getItem.mockRejectedValueOnce(new Error('disk I/O error'));
 
-    await pressButton(user, 'Send');
+    await pressAndSettle(user, 'Send');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Loading Friday');
     expect(getSentTexts(socket)).toEqual([]);
@@ -166,18 +166,17 @@ describe('a refusal', () => {
     await sendText(user, 'Loading Friday');
     await refuseLastMessage(socket, 'verification_required');
 
-    await pressButton(user, 'Retry');
+    await pressAndSettle(user, 'Retry');
 
     expect(getSentTexts(socket)).toEqual(['Loading Friday', 'Loading Friday']);
   });
 
-  it('offers no Retry once the thread is read-only', async () => {
+  it('offers no Retry when the thread turns out to be read-only', async () => {
     const { user, socket } = await renderChat();
     await sendText(user, 'Loading Friday');
-    await refuseLastMessage(socket, 'conversation_read_only');
-    const conversation = buildConversation({ readOnlyReason: 'listing_deleted' });
+    mockThread(buildConversation({ readOnlyReason: 'listing_deleted' }));
 
-    await receiveEvent(socket, 'status:change', { conversation });
+    await refuseLastMessage(socket, 'conversation_read_only');
 
     expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
@@ -188,8 +187,8 @@ describe('a refusal', () => {
     await sendText(user, 'Loading Friday');
     await refuseLastMessage(socket, 'not_found');
 
-    await pressButton(user, 'Discard');
-    await pressButton(user, 'Discard message');
+    await pressAndSettle(user, 'Discard');
+    await pressAndSettle(user, 'Discard message');
 
     expect(screen.queryByText('Loading Friday')).not.toBeOnTheScreen();
   });

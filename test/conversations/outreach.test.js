@@ -5,7 +5,7 @@ import { splitHeadCount } from '../../src/utils/outreach';
 import { buildError, buildFacility, buildMember, buildPage, USER_ID } from '../support/fixtures';
 import { getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import { buildConversation, pressButton, runAndSettle } from './support';
+import { buildConversation, pressAndSettle, runAndSettle } from './support';
 
 const OUTREACH_URL =
   '/outreach?facilityIds=north,south&headCount=1800&startDate=2099-03-08&endDate=2099-07-05&wantedPostId=post-1';
@@ -13,7 +13,7 @@ const NORTH_BARN = buildFacility({ id: 'north', capacityHead: 1200 });
 const SOUTH_BARN = buildFacility({
   id: 'south',
   capacityHead: 800,
-  owner: buildMember({ pseudonym: 'Skunk River' }),
+  owner: buildMember({ id: 'user-south', pseudonym: 'Skunk River' }),
 });
 
 const getQueuedMessages = () => selectOutboxEntries(useOutboxStore.getState(), USER_ID);
@@ -41,9 +41,17 @@ async function renderOutreach(facilities = [NORTH_BARN, SOUTH_BARN]) {
 }
 
 async function sendWithConsent(user) {
-  await pressButton(user, 'Send 2 messages');
-  await pressButton(user, 'Share and send');
+  await pressAndSettle(user, 'Send 2 messages');
+  await pressAndSettle(user, 'Share and send');
 }
+
+describe('a combination with one owner', () => {
+  it('does not promise that the chats are hidden from each other', async () => {
+    await renderOutreach([NORTH_BARN, { ...SOUTH_BARN, owner: NORTH_BARN.owner }]);
+
+    expect(screen.getByText(/^You are writing to one owner/)).toBeOnTheScreen();
+  });
+});
 
 describe('splitHeadCount', () => {
   it.each([
@@ -94,7 +102,7 @@ describe('Outreach', () => {
     const { user } = await renderOutreach();
     await user.clear(screen.getByLabelText('Message to Skunk River'));
 
-    await pressButton(user, 'Send 2 messages');
+    await pressAndSettle(user, 'Send 2 messages');
 
     expect(screen.getByText('Type a message first')).toBeOnTheScreen();
     expect(getStartBodies()).toEqual([]);
@@ -144,7 +152,7 @@ describe('Outreach', () => {
     await sendWithConsent(user);
     mockConversationStart();
 
-    await pressButton(user, 'Retry 1 message');
+    await pressAndSettle(user, 'Retry 1 message');
 
     const threadIds = getQueuedMessages().map(({ conversationId }) => conversationId);
     expect(threadIds).toEqual(['thread-north', 'thread-south']);

@@ -10,7 +10,7 @@ import {
 } from '../support/fixtures';
 import { getRequests, mockApi } from '../support/mockApi';
 import { renderApp } from '../support/renderApp';
-import { buildConversation, mockThread, pressButton, runAndSettle } from './support';
+import { buildConversation, mockThread, pressAndSettle, runAndSettle } from './support';
 
 const START_LABEL = 'Start formal conversation';
 
@@ -39,7 +39,7 @@ describe('on a barn', () => {
   ])('lists exactly what is shared when the phone is %s', async (phone, phoneLines) => {
     const { user } = await renderButton({}, { profile: buildProfile({ phone }) });
 
-    await pressButton(user, START_LABEL);
+    await pressAndSettle(user, START_LABEL);
 
     expect(screen.getAllByText(/^Your \w+:/).map(({ props }) => props.children)).toEqual([
       'Your name: Sample Grower',
@@ -51,8 +51,8 @@ describe('on a barn', () => {
   it('starts nothing without consent', async () => {
     const { user } = await renderButton();
 
-    await pressButton(user, START_LABEL);
-    await pressButton(user, 'Cancel');
+    await pressAndSettle(user, START_LABEL);
+    await pressAndSettle(user, 'Cancel');
 
     expect(getStartBodies()).toEqual([]);
   });
@@ -60,8 +60,8 @@ describe('on a barn', () => {
   it('opens the thread after consent', async () => {
     const { user } = await renderButton();
 
-    await pressButton(user, START_LABEL);
-    await pressButton(user, 'Share and start');
+    await pressAndSettle(user, START_LABEL);
+    await pressAndSettle(user, 'Share and start');
 
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   });
@@ -69,8 +69,8 @@ describe('on a barn', () => {
   it('links the thread to the Wanted post that the search came from', async () => {
     const { user } = await renderButton({ wantedPostId: 'wanted-post-1' });
 
-    await pressButton(user, START_LABEL);
-    await pressButton(user, 'Share and start');
+    await pressAndSettle(user, START_LABEL);
+    await pressAndSettle(user, 'Share and start');
 
     expect(getStartBodies()).toEqual([
       {
@@ -86,8 +86,8 @@ describe('on a barn', () => {
     const { user } = await renderButton();
     mockApi.onPost('/conversations').reply(409, buildError('member_blocked'));
 
-    await pressButton(user, START_LABEL);
-    await pressButton(user, 'Share and start');
+    await pressAndSettle(user, START_LABEL);
+    await pressAndSettle(user, 'Share and start');
 
     expect(screen.getByText("You and this member can't contact each other.")).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('on a barn', () => {
   it('opens an active thread without a second consent', async () => {
     const { user } = await renderButton({}, { conversations: [buildConversation()] });
 
-    await pressButton(user, 'Open conversation');
+    await pressAndSettle(user, 'Open conversation');
 
     expect(screen.getByLabelText('Message')).toBeOnTheScreen();
   });
@@ -104,7 +104,7 @@ describe('on a barn', () => {
     const conversations = [buildConversation()];
     const { user } = await renderButton({ wantedPostId: 'wanted-post-1' }, { conversations });
 
-    await pressButton(user, 'Open conversation');
+    await pressAndSettle(user, 'Open conversation');
 
     expect(getStartBodies()).toMatchObject([{ wantedPostId: 'wanted-post-1' }]);
   });
@@ -131,7 +131,7 @@ describe('on a Wanted post', () => {
   it('preselects the barn that fits', async () => {
     const { user } = await renderForOwner([HOME_BARN, RIVER_BARN]);
 
-    await pressButton(user, START_LABEL);
+    await pressAndSettle(user, START_LABEL);
 
     expect(
       await screen.findByRole('radio', { name: 'River bottom', checked: true }),
@@ -144,10 +144,10 @@ describe('on a Wanted post', () => {
   ])('sends the choice %s as facilityId %s', async (optionName, expectedFacilityId) => {
     const { user } = await renderForOwner([HOME_BARN, RIVER_BARN]);
 
-    await pressButton(user, START_LABEL);
+    await pressAndSettle(user, START_LABEL);
     await user.press(screen.getByRole('radio', { name: optionName }));
-    await pressButton(user, 'Continue');
-    await pressButton(user, 'Share and start');
+    await pressAndSettle(user, 'Continue');
+    await pressAndSettle(user, 'Share and start');
 
     expect(getStartBodies()[0].facilityId).toBe(expectedFacilityId);
   });
@@ -155,7 +155,7 @@ describe('on a Wanted post', () => {
   it('goes straight to the consent when the owner has no barn', async () => {
     const { user } = await renderForOwner([]);
 
-    await pressButton(user, START_LABEL);
+    await pressAndSettle(user, START_LABEL);
 
     expect(screen.getByRole('button', { name: 'Share and start' })).toBeOnTheScreen();
   });
@@ -164,9 +164,9 @@ describe('on a Wanted post', () => {
     const conversation = buildConversation({ listingType: 'wanted', listingId: wantedPost.id });
     const { user } = await renderForOwner([HOME_BARN], [conversation]);
 
-    await pressButton(user, 'Attach barn');
+    await pressAndSettle(user, 'Attach barn');
     await user.press(screen.getByRole('radio', { name: 'Home north' }));
-    await pressButton(user, 'Continue');
+    await pressAndSettle(user, 'Continue');
 
     expect(getStartBodies()).toMatchObject([{ facilityId: 'home' }]);
   });
@@ -176,7 +176,7 @@ describe('on a classified', () => {
   it('starts the thread without sharing an identity', async () => {
     const { user } = await renderButton({ listingType: 'classified', listing: buildClassified() });
 
-    await pressButton(user, 'Message seller');
+    await pressAndSettle(user, 'Message seller');
 
     expect(getStartBodies()).toEqual([
       { listingType: 'classified', listingId: 'classified-1', shareIdentity: false },

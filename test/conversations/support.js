@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FakeSocket } from '../fakes/FakeSocket';
 import { buildMember, buildMessage, buildPage, USER_ID } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -99,12 +100,12 @@ export function getSentPayloads(socket, eventName = 'message:send') {
   return socket.sentEvents.filter(({ name }) => name === eventName).map(({ payload }) => payload);
 }
 
-export async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
+export async function pressAndSettle(user, name) {
+  await pressButton(user, name);
   await runAndSettle();
 }
 
 export async function sendText(user, text) {
   await user.paste(screen.getByLabelText('Message'), text);
-  await pressButton(user, 'Send');
+  await pressAndSettle(user, 'Send');
 }

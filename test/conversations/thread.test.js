@@ -13,7 +13,7 @@ import {
   MESSAGES_URL,
   mockThread,
   OTHER_USER_ID,
-  pressButton,
+  pressAndSettle,
   receiveEvent,
   receiveMessage,
   renderChat,
@@ -71,7 +71,7 @@ describe('the history', () => {
     await screen.findByText("Some messages didn't load");
     mockThread(buildConversation(), [buildNumberedMessage(1)]);
 
-    await pressButton(user, 'Retry loading messages');
+    await pressAndSettle(user, 'Retry loading messages');
 
     expect(screen.getByText('Message 1')).toBeOnTheScreen();
   });
@@ -137,11 +137,11 @@ describe('the input', () => {
 
   it('restores the draft when the thread is opened again', async () => {
     const { user } = await renderChat({ url: '/chats' });
-    await pressButton(user, /^Prairie Ridge/);
+    await pressAndSettle(user, /^Prairie Ridge/);
     await user.paste(screen.getByLabelText('Message'), 'About the rate');
 
-    await pressButton(user, 'Back');
-    await pressButton(user, /^Prairie Ridge/);
+    await pressAndSettle(user, 'Back');
+    await pressAndSettle(user, /^Prairie Ridge/);
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('About the rate');
   });
@@ -153,7 +153,7 @@ describe('identity', () => {
     const conversation = buildConversation({ otherIdentity: IDENTITY });
     const { user } = await renderChat({ conversation, messages: [IDENTITY_MESSAGE] });
 
-    await pressButton(user, 'Call Sample Owner');
+    await pressAndSettle(user, 'Call Sample Owner');
 
     expect(openUrl).toHaveBeenCalledWith('tel:5155550102');
   });
@@ -171,8 +171,8 @@ describe('identity', () => {
     mockApi.onPost(`${THREAD_URL}/identity`).reply(200, buildConversation());
     const { user } = await renderChat({ conversation: ANONYMOUS_CONVERSATION });
 
-    await pressButton(user, 'Share my identity');
-    await pressButton(user, 'Share');
+    await pressAndSettle(user, 'Share my identity');
+    await pressAndSettle(user, 'Share');
 
     expect(screen.queryByRole('button', { name: 'Share my identity' })).not.toBeOnTheScreen();
   });
@@ -230,7 +230,7 @@ describe('the header and moderation', () => {
   it('opens the listing', async () => {
     const { user } = await renderChat();
 
-    await pressButton(user, /2,400-head finisher/);
+    await pressAndSettle(user, /2,400-head finisher/);
 
     expect(getRequests('get', '/facilities/facility-1')).toHaveLength(1);
   });
@@ -241,7 +241,7 @@ describe('the header and moderation', () => {
 
     await user.longPress(screen.getByLabelText(/^Prairie Ridge: Message 1/));
     await user.press(screen.getByRole('radio', { name: 'Abusive' }));
-    await pressButton(user, 'Send to moderators');
+    await pressAndSettle(user, 'Send to moderators');
 
     expect(getRequests('post', '/flags')[0].body).toMatchObject({
       targetType: 'message',
@@ -253,9 +253,9 @@ describe('the header and moderation', () => {
     mockApi.onPut(`/blocks/${OTHER_USER_ID}`).reply(204);
     const { user } = await renderChat();
 
-    await pressButton(user, 'Chat options');
-    await pressButton(user, 'Block Prairie Ridge');
-    await pressButton(user, 'Block');
+    await pressAndSettle(user, 'Chat options');
+    await pressAndSettle(user, 'Block Prairie Ridge');
+    await pressAndSettle(user, 'Block');
 
     expect(getRequests('put', `/blocks/${OTHER_USER_ID}`)).toHaveLength(1);
   });

@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildError } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { getRequests, mockApi } from '../support/mockApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { buildOwnClassified, buildPhotoFields, getPhotoUrl } from './marketFixtures';
 
 const LIBRARY_BUTTON = 'Add photos from the library';
 
-const pressButton = async (user, name) => user.press(await screen.findByRole('button', { name }));
 const getPostedFields = () => getRequests('post', '/classifieds')[0]?.body;
 const buildUploadReply = (name) => [201, { url: getPhotoUrl(name) }];
 

@@ -5,6 +5,7 @@ import { useBlockMember } from '../../hooks/useBlocks';
 import { SIZES } from '../../theme';
 import { formatConversationListing } from '../../utils/conversationText';
 import { joinDetails } from '../../utils/formatters';
+import { LISTING_TYPES } from '../../utils/listings';
 import ActionMenuSheet from '../ActionMenuSheet';
 import BackButton from '../BackButton';
 import HeaderBar from '../HeaderBar';
@@ -13,9 +14,8 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import { startPhoneCall } from './startPhoneCall';
 
-const LISTING_TYPES = {
-  facility: { path: '/facilities', noun: 'barn', icon: 'barn' },
-  wanted: { path: '/wanted-posts', noun: 'Wanted post', icon: 'pig-variant-outline' },
+const THREAD_LISTING_TYPES = {
+  ...LISTING_TYPES,
   classified: { path: '/classifieds', noun: 'classified', icon: 'tag-outline' },
 };
 
@@ -26,7 +26,7 @@ export default function ChatHeader({ conversation, flaggableMessage, onFlag }) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const { listingType, listingId, otherMember, otherIdentity, attachedFacility } = conversation;
-  const { path, noun, icon } = LISTING_TYPES[listingType];
+  const { path, noun, icon } = THREAD_LISTING_TYPES[listingType];
   const hasListing = !conversation.listing.isDeleted;
   const isBlockable = !otherMember.isDeleted && conversation.readOnlyReason !== 'blocked';
   const listingText = formatConversationListing(conversation);

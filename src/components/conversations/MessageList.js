@@ -29,7 +29,8 @@ export default function MessageList({
   onScrolledUpChange,
   onFlag,
 }) {
-  const isAtEndRef = useRef(true);
+  const followsEndRef = useRef(false);
+  const lastOffsetRef = useRef(0);
 
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => <TimelineRow {...row} onFlag={onFlag} />,
@@ -38,15 +39,22 @@ export default function MessageList({
 
   const handleScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isAtEndRef.current = distanceToEnd <= END_TOLERANCE;
+    // Only scrolling up leaves the end, because the distance also grows while the keyboard opens.
+    if (distanceToEnd <= END_TOLERANCE) followsEndRef.current = true;
+    else if (contentOffset.y < lastOffsetRef.current) followsEndRef.current = false;
+    lastOffsetRef.current = contentOffset.y;
     onScrolledUpChange(distanceToEnd > layoutMeasurement.height);
   };
 
-  const scrollToEnd = () => ref.current?.scrollToEnd({ animated: false });
+  const handleLoad = () => {
+    followsEndRef.current = true;
+  };
 
   // The keyboard, a growing input and a banner shrink the list, and FlashList keeps its top in place.
   const handleLayout = () => {
-    if (isAtEndRef.current) scrollToEnd();
+    if (!followsEndRef.current) return;
+    // FlashList's own scrollToEnd runs in a timer, which throws if the screen has closed by then.
+    ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   };
 
   // The header keeps its height in every state, because a change would shift the messages.
@@ -79,6 +87,7 @@ export default function MessageList({
         maintainVisibleContentPosition={ANCHORING}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
+        onLoad={handleLoad}
         onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -89,7 +98,7 @@ export default function MessageList({
           icon="chevron-double-down"
           label="Go to the latest message"
           badgeCount={unreadCount}
-          onPress={scrollToEnd}
+          onPress={() => ref.current.scrollToEnd({ animated: false })}
           style={styles.endButton}
         />
       )}
