@@ -96,6 +96,18 @@ describe('read state', () => {
     ]);
   });
 
+  it('reports nothing as read when the messages failed to load', async () => {
+    const lastMessage = buildNumberedMessage(3);
+    const conversation = buildConversation({ lastMessage, unread: { [USER_ID]: 3 } });
+    const { user, socket } = await renderChat({ url: '/chats', conversation });
+    mockApi.onGet(MESSAGES_URL).reply(500, buildError('internal_error'));
+
+    await pressAndSettle(user, /^Prairie Ridge/);
+
+    expect(screen.getByText("Some messages didn't load")).toBeOnTheScreen();
+    expect(getSentPayloads(socket, 'read')).toEqual([]);
+  });
+
   it('marks the latest own message once the other member has read it', async () => {
     const messages = [buildNumberedMessage(1, { senderId: USER_ID })];
     const { socket } = await renderChat({ messages });

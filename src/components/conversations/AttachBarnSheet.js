@@ -1,3 +1,4 @@
+import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFacilityFits } from '../../hooks/useFits';
@@ -21,7 +22,10 @@ function describeFacility({ capacityHead, barnType, status, hidden }) {
   return joinDetails(formatBarnSize(capacityHead, barnType), statusLabel);
 }
 
-/** Starts at the best fit. `onContinue` receives the chosen barn's id, or undefined for none. */
+/**
+ * Lists the barns that fit first, with the best one selected. `onContinue` receives the chosen
+ * barn's id, or undefined for none.
+ */
 export default function AttachBarnSheet({ wantedPost, onContinue, onClose }) {
   const facilitiesQuery = useOwnFacilities();
   const { data: fittingFacilities } = useFacilityFits(wantedPost.id);
@@ -30,7 +34,13 @@ export default function AttachBarnSheet({ wantedPost, onContinue, onClose }) {
 
   const renderOptions = (facilities) => (
     <View role="radiogroup" aria-label="Your barns" style={styles.options}>
-      {facilities
+      <RadioOption
+        label="No barn"
+        description="Just start talking"
+        selected={!facilityId}
+        onPress={() => setChoice(NO_FACILITY)}
+      />
+      {unionBy(fittingFacilities, facilities, 'id')
         .filter((facility) => !facility.isRemoved)
         .map((facility) => (
           <RadioOption
@@ -41,12 +51,6 @@ export default function AttachBarnSheet({ wantedPost, onContinue, onClose }) {
             onPress={() => setChoice(facility)}
           />
         ))}
-      <RadioOption
-        label="No barn"
-        description="Just start talking"
-        selected={!facilityId}
-        onPress={() => setChoice(NO_FACILITY)}
-      />
     </View>
   );
 

@@ -29,7 +29,9 @@ export default function Thread({ conversation }) {
   const listRef = useRef(null);
   const [flagTarget, setFlagTarget] = useState(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  useReadReceipts(conversation, isScrolledUp ? undefined : history?.messages.at(-1)?.sequence);
+  const hasLoadError = query.isError && isOnline;
+  // `history` can be the chat list's last message alone, which does not show the unread ones.
+  useReadReceipts(conversation, isScrolledUp ? undefined : query.data?.messages.at(-1)?.sequence);
 
   const rows = useMemo(
     () => history && buildTimeline({ conversation, history, unsentMessages, userId }),
@@ -68,7 +70,7 @@ export default function Thread({ conversation }) {
         footer={<ThreadFooter conversation={conversation} onSend={handleSend} />}
         offlineMessage={conversation.readOnlyReason ? undefined : OFFLINE_MESSAGE}
       >
-        {query.error && isOnline && (
+        {hasLoadError && (
           <HistoryErrorBanner
             error={query.error}
             isRetrying={query.isFetching}
@@ -79,7 +81,7 @@ export default function Thread({ conversation }) {
           <MessageList
             ref={listRef}
             rows={rows}
-            hasOlder={hasOlder}
+            hasOlder={hasOlder && !hasLoadError}
             isLoadingOlder={isLoadingOlder}
             isScrolledUp={isScrolledUp}
             unreadCount={conversation.unread[userId]}
