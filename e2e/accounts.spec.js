@@ -101,6 +101,21 @@ test('signing out revokes the session', async ({ createMember, openApp }) => {
   await expect(member.api.get('/profile')).rejects.toThrow('401');
 });
 
+test('signing out offline revokes the session on reconnect', async ({ createMember, openApp }) => {
+  const member = await createMember();
+  const page = await openApp(member, '/profile');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  await page.context().setOffline(true);
+  await pressAndConfirm(page, 'Sign out');
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(() => expect(member.api.get('/profile')).rejects.toThrow('401')).toPass(
+    POLL_TIMEOUT,
+  );
+});
+
 test('a deleted account starts over at onboarding', async ({ createMember, inbox, openApp }) => {
   const member = await createMember();
   const page = await openApp(member, '/profile');
