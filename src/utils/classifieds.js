@@ -9,8 +9,8 @@ export const STATUS_BADGES = {
   removed: { label: 'Removed', tone: STATUS_TONES.removed },
 };
 
-export function formatAskingPrice(priceCents) {
-  if (priceCents === null) return 'Ask for price';
+export function formatAskingPrice({ priceCents, status }) {
+  if (priceCents === null) return status === 'active' ? 'Ask for price' : 'No price listed';
   return priceCents === 0 ? 'Free' : formatMoney(priceCents);
 }
 

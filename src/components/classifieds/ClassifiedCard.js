@@ -14,7 +14,7 @@ const OWN_BADGE = { label: 'Yours', tone: 'green' };
 
 export default function ClassifiedCard({ classified, onPress }) {
   const { title, category, thumbnailUrls, areaName, distanceMiles, status, isOwn } = classified;
-  const price = formatAskingPrice(classified.priceCents);
+  const price = formatAskingPrice(classified);
   const distance = distanceMiles != null && formatDistance(distanceMiles);
   const badge = STATUS_BADGES[status] ?? (isOwn ? OWN_BADGE : null);
   const isActive = status === 'active';

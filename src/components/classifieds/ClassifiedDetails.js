@@ -32,7 +32,7 @@ export default function ClassifiedDetails({ classified }) {
       <View style={styles.heading}>
         <View style={styles.priceRow}>
           <Text variant="display" color={badge ? COLORS.textSecondary : COLORS.heading}>
-            {formatAskingPrice(classified.priceCents)}
+            {formatAskingPrice(classified)}
           </Text>
           {badge && <Badge {...badge} />}
         </View>

@@ -19,7 +19,7 @@ function MainAction({ classified }) {
   if (classified.status === 'sold') {
     return (
       <Text color={COLORS.textSecondary} align="center">
-        This has sold, so it takes no new messages.
+        This has sold, so it takes no new chats.
       </Text>
     );
   }
@@ -42,7 +42,11 @@ function LoadedClassified({ classified, onRefresh }) {
   return (
     <Screen
       header={
-        <BackHeader title={LABELS.ClassifiedCategory[classified.category]} actions={headerAction} />
+        <BackHeader
+          title="Classified"
+          subtitle={LABELS.ClassifiedCategory[classified.category]}
+          actions={headerAction}
+        />
       }
       footer={footer}
     >
