@@ -54,6 +54,16 @@ describe('Wanted Editor', () => {
     expect(await screen.findByText('0 of 4,800 head under contract')).toBeOnTheScreen();
   });
 
+  it('goes back from the new post to My listings', async () => {
+    const user = await renderFilledEditor();
+    await pressButton(user, 'Post');
+    await screen.findByText('Your Wanted post');
+
+    await pressButton(user, 'Back');
+
+    expect(await screen.findByRole('heading', { name: 'My listings' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['14', '55', '7', ['Wean-to-finish', 'Nursery']],
     ['14', '280', '24', ['Wean-to-finish']],

@@ -37,7 +37,9 @@ export default function WantedPostEditor({ wantedPost, prefill, notice, onCreate
 
   const handleCreated = ({ id }) => {
     showToast('Wanted post is up');
-    router.replace(`/wanted-posts/${id}`);
+    // Going back must not return to the results that offered to post these pigs.
+    router.dismissTo('/listings?listingType=wanted');
+    router.push(`/wanted-posts/${id}`);
     onCreated?.();
   };
 
