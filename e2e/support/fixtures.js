@@ -2,8 +2,8 @@ const { test: baseTest, expect } = require('@playwright/test');
 const once = require('lodash/once');
 
 const { listMail, readSignInCode } = require('../../dev/test-logins/devServer');
-const { SESSION_STORAGE_KEY } = require('../../src/store/sessionStore');
 const { createApplicant, signIn } = require('./accounts');
+const { createAppContext } = require('./browserContext');
 const { servePreview } = require('./servePreview');
 const { startServer } = require('./startServer');
 
@@ -64,18 +64,10 @@ const test = baseTest.extend({
     const pageErrors = [];
 
     await use(async (member, route = '/', contextOptions = {}) => {
-      const localStorage = member
-        ? [{ name: SESSION_STORAGE_KEY, value: JSON.stringify(member.tokens) }]
-        : [];
-      const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
-        ...contextOptions,
-      });
+      const settings = { previewUrl, serverUrl, tokens: member?.tokens };
+      const context = await createAppContext(browser, settings, contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
-      await context.addInitScript((url) => {
-        window.HEADROOM_API_URL = url;
-      }, serverUrl);
 
       const page = await context.newPage();
       await page.goto(route);
