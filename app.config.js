@@ -51,7 +51,8 @@ module.exports = ({ projectRoot }) => {
       ],
     },
     plugins: [
-      'expo-router',
+      // The generated sitemap would let a link list every route in a release.
+      ['expo-router', { sitemap: false }],
       '@react-native-community/datetimepicker',
       [
         'expo-splash-screen',
