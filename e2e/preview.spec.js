@@ -36,7 +36,8 @@ test('the map shows more distant cities after zooming out', async ({ createMembe
   const page = await openApp(await createMember({ homeZip: '50010' }));
   await expect(page.getByText('Des Moines', { exact: true })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 3 });
+  const map = page.getByRole('group', { name: 'Map of barns' });
+  await map.getByRole('button', { name: 'Zoom out' }).click({ clickCount: 3 });
 
   await expect(page.getByText('Minneapolis', { exact: true })).toBeVisible();
 });
