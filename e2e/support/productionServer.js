@@ -64,6 +64,7 @@ async function startProductionServer(dataDirectory) {
 
   return {
     url: proxy.url,
+    blockWebSockets: proxy.blockWebSockets,
     kill: () => server.kill(),
     restart: async () => {
       server = await spawnServer(environment);

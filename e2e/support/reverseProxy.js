@@ -49,6 +49,8 @@ async function startReverseProxy({ getTargetPort, inbox }) {
 
   return {
     url: `http://${HOST}:${proxy.address().port}`,
+    blockWebSockets: () =>
+      proxy.removeAllListeners('upgrade').on('upgrade', (request, socket) => socket.destroy()),
     stop: () => proxy.close().closeAllConnections(),
   };
 }

@@ -12,7 +12,9 @@ export const HANDSHAKE_RETRY_DELAY_MS = 5000;
 /** A socket that only ever authenticates as `userId`. `keepSocketConnected` connects it. */
 export function createSocket(userId) {
   return io(getServices().apiUrl, {
-    transports: ['websocket'],
+    // Some networks pass HTTP and block WebSockets.
+    transports: ['websocket', 'polling'],
+    tryAllTransports: true,
     autoConnect: false,
     forceNew: true,
     // A function runs on every handshake, so a reconnection carries the latest token.

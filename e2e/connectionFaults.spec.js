@@ -40,3 +40,17 @@ test('a chat continues across a server restart with no message lost or repeated'
     'After the outage',
   ]);
 });
+
+test('a message is delivered on a network that blocks WebSockets', async ({
+  createMember,
+  openApp,
+  server,
+}) => {
+  const { owner, producer, threadUrl } = await createThread(createMember);
+  server.blockWebSockets();
+  const producerPage = await openApp(producer, threadUrl);
+
+  await sendMessage(producerPage, 'Sent over HTTP');
+
+  await expect.poll(() => listMessageTexts(owner, threadUrl)).toEqual(['Sent over HTTP']);
+});
