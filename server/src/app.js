@@ -22,6 +22,23 @@ import { addWantedPostRoutes } from './wanted-posts/routes.js';
 
 const MAX_JSON_BODY_SIZE = '64kb';
 
+// The server sends only JSON and JPEG. One policy forbids all active content and framing, which
+// leaves the headers that protect HTML pages with nothing to do.
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 function addHealthRoutes(router, { database }) {
   router.get('/health', (request, response) => {
     response.json(database.get("SELECT 'ok' AS status"));
@@ -58,9 +75,10 @@ export function createApp(context, { validateResponses = false } = {}) {
   const app = express();
   app.set('trust proxy', context.settings.trustedProxyCount);
   app.set('etag', false);
+  app.disable('x-powered-by');
 
   app.use(createRequestLogger(context.logger));
-  app.use(helmet());
+  app.use(helmet(SECURITY_HEADERS));
   app.use((request, response, next) => {
     // Keeps members' data out of the phone's HTTP cache, which outlives a sign-out.
     response.set('Cache-Control', 'no-store');

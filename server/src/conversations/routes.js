@@ -48,7 +48,7 @@ export function addConversationRoutes(router, context) {
   const { database } = context;
 
   router.get('/conversations', ({ user, query }, response) => {
-    response.json(listConversations(context, user, query));
+    response.json(database.read(() => listConversations(context, user, query)));
   });
 
   router.post('/conversations', async (request, response) => {
@@ -62,8 +62,9 @@ export function addConversationRoutes(router, context) {
   });
 
   router.get('/conversations/:id', ({ user, params }, response) => {
-    const conversation = getOwnConversation(database, user, params.id);
-    response.json(serializeConversation(context, conversation, user.id));
+    const readThread = () =>
+      serializeConversation(context, getOwnConversation(database, user, params.id), user.id);
+    response.json(database.read(readThread));
   });
 
   router.get('/conversations/:id/messages', ({ user, params, query }, response) => {

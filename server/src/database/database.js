@@ -85,6 +85,11 @@ export function openDatabase(source) {
       return result;
     },
 
+    /** Runs synchronous reads under one file lock, which each statement would otherwise take. */
+    read(work) {
+      return runInTransaction.deferred(work);
+    },
+
     /** Defers `callback` until the open transaction commits, and drops it on a rollback. */
     afterCommit(callback) {
       if (connection.inTransaction) commitCallbacks.push(callback);
