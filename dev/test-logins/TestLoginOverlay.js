@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
   picker: {
     position: 'absolute',
     // The overlay is outside the router, which provides the safe area to the app.
-    top: (initialWindowMetrics?.insets.top ?? 0) + SPACING.sm,
+    bottom: (initialWindowMetrics?.insets.bottom ?? 0) + SPACING.sm,
     left: SPACING.lg,
     right: SPACING.lg,
     alignItems: 'flex-end',
