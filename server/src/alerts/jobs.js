@@ -1,4 +1,4 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { isVerified } from '../auth/access.js';
 import { isPairBlocked } from '../blocks/queries.js';
 import { createId } from '../crypto.js';
@@ -21,7 +21,9 @@ import { insertAlert } from './queries.js';
 import { serializeAlert } from './serializers.js';
 
 // Small enough that requests and chat messages wait only milliseconds behind a batch.
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 20;
+// A request takes several turns of the event loop, and would otherwise wait for a batch in each.
+const BATCH_PAUSE_MS = 4;
 
 const SETTING_BY_LISTING_TYPE = { facility: 'facilityAlerts', wanted: 'wantedPostAlerts' };
 
@@ -103,7 +105,7 @@ async function runAlertJob(context, job) {
     let afterRowId = 0;
     while (afterRowId !== undefined) {
       afterRowId = compareBatch(context, comparison, job.listingId, afterRowId);
-      await yieldToEventLoop();
+      await delay(BATCH_PAUSE_MS);
     }
   }
   deleteAlertJob(context.database, job.rowId);
