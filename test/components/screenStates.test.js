@@ -47,6 +47,18 @@ describe('PagedList', () => {
     expect(screen.queryByText('Prairie Ridge')).not.toBeOnTheScreen();
   });
 
+  it('says that the cached rows are not current when a refetch fails', async () => {
+    mockApi.onGet('/blocks').reply(200, buildPage([buildMember()]));
+    await renderApp(LIST_URL);
+    await screen.findByText('Prairie Ridge');
+    mockApi.onGet('/blocks').reply(500, buildError('internal_error'));
+
+    act(() => invalidateResources('blocks'));
+
+    expect(await screen.findByText(/Couldn't refresh/)).toBeOnTheScreen();
+    expect(screen.getByText('Prairie Ridge')).toBeOnTheScreen();
+  });
+
   it('continues with nextCursor at the end of the list', async () => {
     const secondPage = buildPage([buildMember({ id: 'user-3', pseudonym: 'North Forty' })]);
     mockApi
